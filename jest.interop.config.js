@@ -1,0 +1,6 @@
+module.exports = {
+  ...require('./jest.config'),
+  roots: ['test/interop'],
+  testPathIgnorePatterns: [],
+  maxWorkers: 1,
+};

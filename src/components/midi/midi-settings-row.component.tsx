@@ -1,0 +1,3 @@
+export function MidiSettingsRow() {
+  return null;
+}

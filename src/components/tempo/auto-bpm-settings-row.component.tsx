@@ -1,0 +1,3 @@
+export function AutoBpmSettingsRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BpmReadout() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TempoTools() {
+  return null;
+}

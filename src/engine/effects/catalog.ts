@@ -1,0 +1,3 @@
+import type { EffectDefinition } from '@/src/types/effect-definition.type';
+
+export const EFFECT_DEFINITIONS: EffectDefinition[] = [];

@@ -1,0 +1,52 @@
+import type { Channel, Layer } from '@/src/types/channel.type';
+import type { Effect } from '@/src/types/effect.type';
+
+/** What one edit removed or moved. Undoing it keeps the edits that were made since. */
+export type UndoEntry =
+  | { kind: 'deleteChannel'; channel: Channel; channelIndex: number }
+  | { kind: 'moveChannel'; channelId: string; channelIndex: number }
+  | { kind: 'replaceSource'; channelId: string; layer: Layer }
+  | { kind: 'replaceLayer'; channelId: string; layer: Layer }
+  | {
+      kind: 'deleteEffect';
+      channelId: string;
+      effect: Effect;
+      effectIndex: number;
+    };
+
+export function moveItem<Item>(
+  items: Item[],
+  fromIndex: number,
+  toIndex: number,
+): void {
+  items.splice(toIndex, 0, ...items.splice(fromIndex, 1));
+}
+
+/** Mutates the draft `channels`. An entry whose channel is gone changes nothing. */
+export function applyUndoEntry(channels: Channel[], entry: UndoEntry): void {
+  if (entry.kind === 'deleteChannel') {
+    channels.splice(entry.channelIndex, 0, entry.channel);
+    return;
+  }
+  const channel = channels.find(({ id }) => id === entry.channelId);
+  if (!channel) {
+    return;
+  }
+  switch (entry.kind) {
+    case 'moveChannel':
+      moveItem(channels, channels.indexOf(channel), entry.channelIndex);
+      break;
+    case 'replaceSource':
+      channel.layer.loadId = entry.layer.loadId;
+      channel.layer.source = entry.layer.source;
+      channel.layer.sliders.inPoint = entry.layer.sliders.inPoint;
+      channel.layer.sliders.outPoint = entry.layer.sliders.outPoint;
+      break;
+    case 'replaceLayer':
+      channel.layer = entry.layer;
+      break;
+    case 'deleteEffect':
+      channel.layer.effects.splice(entry.effectIndex, 0, entry.effect);
+      break;
+  }
+}

@@ -1,0 +1,3 @@
+export function AutoBpmPage() {
+  return null;
+}

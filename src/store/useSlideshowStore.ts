@@ -1,0 +1,10 @@
+import { create } from 'zustand';
+import { definePersistence } from '@/src/libs/storage/persistence';
+
+export const useSlideshowStore = create(() => ({}));
+
+export const slideshowPersistence = definePersistence(useSlideshowStore, {
+  key: 'slideshow',
+  serialize: () => ({}),
+  restore: () => ({}),
+});
