@@ -8,3 +8,4 @@ export const slideshowPersistence = definePersistence(useSlideshowStore, {
   serialize: () => ({}),
   restore: () => ({}),
 });
+export const selectIsSlideshowRunning: (state: object) => boolean = () => false;

@@ -1,0 +1,4 @@
+export const loadLauncherItem: (
+  itemId: string,
+  timeMs: number,
+) => void = () => {};
