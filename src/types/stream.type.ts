@@ -1,0 +1,22 @@
+/** A sender announces this in its response headers and its Bonjour record. */
+export interface SenderIdentity {
+  /** Stays the same across launches and addresses. */
+  peerId: string;
+  name: string;
+}
+
+export type ViewerKind = 'beamdeck' | 'syphonHelper' | 'player';
+
+export interface Viewer {
+  id: number;
+  kind: ViewerKind;
+  /** Empty for a player. */
+  name: string;
+  host: string;
+  bitsPerSecond: number;
+  /** The viewer was too slow for some frames in the last interval. */
+  isSkippingFrames: boolean;
+}
+
+export type ReceiverStatus =
+  'connecting' | 'receiving' | 'reconnecting' | 'accessCodeRejected';
