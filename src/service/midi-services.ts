@@ -1,6 +1,8 @@
 import type { MidiServices } from '@/src/types/midi.type';
 import type { CoreServices } from '@/src/types/services.type';
+import { createDiscovery } from './discovery.service';
+import { createUdpService } from './udp.service';
 
-export const createMidiServices: (
-  core: CoreServices,
-) => MidiServices = () => ({});
+export function createMidiServices({ clock }: CoreServices): MidiServices {
+  return { discovery: createDiscovery(), udp: createUdpService(clock) };
+}
