@@ -25,3 +25,32 @@ export function changeBpm(
     anchorTimeMs: timeMs,
   };
 }
+
+export function shiftBeats(clock: BeatClock, beatCount: number): BeatClock {
+  return { ...clock, anchorBeat: clock.anchorBeat + beatCount };
+}
+
+/** The smallest shift that puts a multiple of `gridBeats` at `timeMs`. */
+export function computePhaseError(
+  clock: BeatClock,
+  timeMs: number,
+  gridBeats: number,
+): number {
+  const position = getBeatPosition(clock, timeMs);
+  return Math.round(position / gridBeats) * gridBeats - position;
+}
+
+/**
+ * Puts the start of a bar at `timeMs`. The position moves back by at most half
+ * a beat, because cues wait for absolute beat positions.
+ */
+export function alignToBar(clock: BeatClock, timeMs: number): BeatClock {
+  const barIndex = Math.ceil(
+    (getBeatPosition(clock, timeMs) - 0.5) / BEATS_PER_BAR,
+  );
+  return {
+    bpm: clock.bpm,
+    anchorBeat: barIndex * BEATS_PER_BAR,
+    anchorTimeMs: timeMs,
+  };
+}
