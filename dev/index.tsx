@@ -1,0 +1,22 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '@/App';
+import { ControlPanel } from './control-panel.component';
+import { createFakes, type PreviewControls } from './fakes/create-fakes';
+import { findControlPanelElement } from './preview-elements';
+
+declare global {
+  interface Window {
+    preview: PreviewControls;
+  }
+}
+
+const { services, controls, panelSections } = createFakes();
+window.preview = controls;
+createRoot(document.getElementById('app')!).render(<App services={services} />);
+
+const panelElement = findControlPanelElement();
+if (panelElement) {
+  const container = document.createElement('div');
+  panelElement.replaceChildren(container);
+  createRoot(container).render(<ControlPanel sections={panelSections} />);
+}

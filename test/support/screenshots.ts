@@ -1,0 +1,22 @@
+import type { Page } from '@playwright/test';
+import { advanceTime, resumeClock } from './app';
+
+const VIEWPORTS = {
+  small: { width: 320, height: 568 },
+  landscape: { width: 844, height: 390 },
+  tablet: { width: 1180, height: 820 },
+  phone: { width: 390, height: 844 },
+};
+const LAYOUT_ANIMATION_MS = 500;
+
+/** Saves the current state at four sizes, as `screenshots/NAME-SIZE.png`. Ends at phone size. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  for (const [sizeName, viewport] of Object.entries(VIEWPORTS)) {
+    await advanceTime(page, 0);
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(LAYOUT_ANIMATION_MS);
+    await advanceTime(page, 240, 80);
+    await page.screenshot({ path: `screenshots/${name}-${sizeName}.png` });
+  }
+  await resumeClock(page);
+}
