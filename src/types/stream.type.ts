@@ -20,3 +20,9 @@ export interface Viewer {
 
 export type ReceiverStatus =
   'connecting' | 'receiving' | 'reconnecting' | 'accessCodeRejected';
+
+/** Draws from the operating system's cryptographic generator. */
+export interface SecureRandom {
+  /** Uniform in 0..upperBound - 1, for an `upperBound` below 2^32. */
+  generateInteger(upperBound: number): number;
+}
