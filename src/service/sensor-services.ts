@@ -1,6 +1,7 @@
 import type { SensorServices } from '@/src/types/sensor.type';
-import type { CoreServices } from '@/src/types/services.type';
+import { createMicrophone } from './microphone.service';
+import { createMotionSensor } from './motion-sensor.service';
 
-export const createSensorServices: (
-  core: CoreServices,
-) => SensorServices = () => ({});
+export function createSensorServices(): SensorServices {
+  return { microphone: createMicrophone(), motionSensor: createMotionSensor() };
+}

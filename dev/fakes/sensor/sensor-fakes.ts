@@ -1,11 +1,65 @@
-import type { FakeGroupFactory } from '@/dev/fakes/fake-group.type';
+import type {
+  FakeGroupFactory,
+  PanelControl,
+} from '@/dev/fakes/fake-group.type';
 import type { SensorServices } from '@/src/types/sensor.type';
+import { MOTION_AXES } from '@/src/types/slider.type';
+import {
+  createFakeMicrophone,
+  MICROPHONE_SIGNALS,
+  type FakeMicrophone,
+  type MicrophoneSignal,
+} from './fake-microphone';
+import {
+  createFakeMotionSensor,
+  type FakeMotionSensor,
+} from './fake-motion-sensor';
+
+interface SensorControls {
+  microphone: FakeMicrophone;
+  motionSensor: FakeMotionSensor;
+}
 
 export const createSensorFakes: FakeGroupFactory<
   SensorServices,
-  object
-> = () => ({
-  services: {},
-  controls: {},
-  panelControls: [],
-});
+  SensorControls
+> = core => {
+  const microphone = createFakeMicrophone(core.services.clock);
+  const motionSensor = createFakeMotionSensor();
+  return {
+    services: { microphone, motionSensor },
+    controls: { microphone, motionSensor },
+    panelControls: [
+      {
+        kind: 'choice',
+        label: 'Microphone signal',
+        options: MICROPHONE_SIGNALS,
+        initialValue: 'drums',
+        onChange: signal => microphone.setSignal(signal as MicrophoneSignal),
+      },
+      {
+        kind: 'range',
+        label: 'Drum loop BPM',
+        min: 70,
+        max: 180,
+        initialValue: 128,
+        onChange: microphone.setBpm,
+      },
+      {
+        kind: 'choice',
+        label: 'Motion sensor',
+        options: ['present', 'absent'],
+        initialValue: 'present',
+        onChange: value => motionSensor.setAvailable(value === 'present'),
+      },
+      ...MOTION_AXES.map((axis): PanelControl => ({
+        kind: 'range',
+        label: `Device ${axis}`,
+        min: -90,
+        max: 90,
+        initialValue: 0,
+        onChange: angleDeg => motionSensor.rotateDevice(axis, angleDeg),
+      })),
+    ],
+  };
+};
