@@ -1,0 +1,34 @@
+import { create } from 'zustand';
+import { SILENT_LEVELS, type BandLevels } from '@/src/libs/audio/band-analyser';
+import type { Unsubscribe } from '@/src/types/common.type';
+
+interface SensorState {
+  /** Views that show live audio, such as a meter or an effect preview. */
+  audioViewCount: number;
+  isAudioRunning: boolean;
+  isAudioInterrupted: boolean;
+  isMotionUnavailable: boolean;
+}
+
+export const useSensorStore = create<SensorState>(() => ({
+  audioViewCount: 0,
+  isAudioRunning: false,
+  isAudioInterrupted: false,
+  isMotionUnavailable: false,
+}));
+
+/** Changes with every buffer, so views subscribe to it and never select from it. */
+export const audioLevelStore = create<BandLevels>(() => SILENT_LEVELS);
+
+export function registerAudioView(): Unsubscribe {
+  const addViews = (count: number) =>
+    useSensorStore.setState(state => ({
+      audioViewCount: state.audioViewCount + count,
+    }));
+  let isRegistered = true;
+  addViews(1);
+  return () => {
+    addViews(isRegistered ? -1 : 0);
+    isRegistered = false;
+  };
+}
