@@ -8,8 +8,9 @@ export const MAX_KEY_COUNT = 1024;
 export const MAX_KEY_BYTES = 64;
 export const MAX_TOTAL_BYTES = 1_000_000;
 
+/** The UTF-8 size: `encodeURIComponent` writes each byte as one character or one escape. */
 function countBytes(text: string): number {
-  return new TextEncoder().encode(text).length;
+  return encodeURIComponent(text).replace(/%../g, '_').length;
 }
 
 function isWithinQuota(records: SyncRecords): boolean {
