@@ -1,6 +1,6 @@
 import type { DmxServices } from '@/src/types/dmx.type';
-import type { CoreServices } from '@/src/types/services.type';
+import { createBilling } from './billing.service';
 
-export const createDmxServices: (
-  core: CoreServices,
-) => DmxServices = () => ({});
+export function createDmxServices(): DmxServices {
+  return { billing: createBilling() };
+}

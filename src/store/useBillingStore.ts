@@ -1,10 +1,94 @@
+import { z } from 'zod';
 import { create } from 'zustand';
 import { definePersistence } from '@/src/libs/storage/persistence';
+import {
+  PREMIUM_PRODUCT_ID,
+  type Billing,
+  type Product,
+  type ProductId,
+  type PurchaseResult,
+} from '@/src/types/billing.type';
 
-export const useBillingStore = create(() => ({}));
+export type RestoreResult = 'restored' | 'notFound' | 'failed';
+
+interface BillingState {
+  /** The store's last known entitlement. Only an answer from the store changes it. */
+  premium: boolean;
+  products: Product[];
+  productsStatus: 'loading' | 'ready' | 'failed';
+  /** The purchase in progress, or the outcome that is being shown. */
+  purchase: { productId: ProductId; status: PurchaseResult | 'buying' } | null;
+  isRestoring: boolean;
+}
+
+export const useBillingStore = create<BillingState>(() => ({
+  premium: false,
+  products: [],
+  productsStatus: 'loading',
+  purchase: null,
+  isRestoring: false,
+}));
+
+export function setPremium(premium: boolean): void {
+  useBillingStore.setState({ premium });
+}
+
+export async function loadProducts(billing: Billing): Promise<void> {
+  useBillingStore.setState({ productsStatus: 'loading' });
+  try {
+    const products = await billing.getProducts();
+    useBillingStore.setState({ products, productsStatus: 'ready' });
+  } catch {
+    useBillingStore.setState({ products: [], productsStatus: 'failed' });
+  }
+}
+
+/** Does nothing while another purchase is in progress. */
+export async function buyProduct(
+  billing: Billing,
+  productId: ProductId,
+): Promise<void> {
+  if (useBillingStore.getState().purchase?.status === 'buying') {
+    return;
+  }
+  useBillingStore.setState({ purchase: { productId, status: 'buying' } });
+  const status = await billing
+    .buyProduct(productId)
+    .catch(() => 'failed' as const);
+  useBillingStore.setState(({ premium }) => ({
+    purchase: { productId, status },
+    premium:
+      premium || (status === 'success' && productId === PREMIUM_PRODUCT_ID),
+  }));
+}
+
+/** A purchase that is in progress or pending stays, so that it is not made twice. */
+export function dismissPurchaseOutcome(): void {
+  const status = useBillingStore.getState().purchase?.status;
+  if (status !== 'buying' && status !== 'pending') {
+    useBillingStore.setState({ purchase: null });
+  }
+}
+
+export async function restorePurchases(
+  billing: Billing,
+): Promise<RestoreResult> {
+  useBillingStore.setState({ isRestoring: true });
+  try {
+    const premium = await billing.restorePurchases();
+    setPremium(premium);
+    return premium ? 'restored' : 'notFound';
+  } catch {
+    return 'failed';
+  } finally {
+    useBillingStore.setState({ isRestoring: false });
+  }
+}
 
 export const billingPersistence = definePersistence(useBillingStore, {
   key: 'billing',
-  serialize: () => ({}),
-  restore: () => ({}),
+  serialize: ({ premium }) => ({ premium }),
+  restore: reader => ({
+    premium: reader.readValue('premium', z.boolean()) ?? false,
+  }),
 });

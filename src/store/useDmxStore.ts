@@ -1,31 +1,50 @@
+import { z } from 'zod';
 import { create } from 'zustand';
 import { buildSliderKey } from '@/src/libs/slider/slider-ref';
 import { definePersistence } from '@/src/libs/storage/persistence';
+import { nodeAddressSchema } from '@/src/schema/dmx-node.schema';
+import { fixtureSchema } from '@/src/schema/fixture.schema';
 import { FIXTURE_SLIDER_NAMES, type Fixture } from '@/src/types/fixture.type';
 import type { SliderRef } from '@/src/types/slider.type';
 
 export interface DmxState {
   fixtures: Fixture[];
+  /** The Art-Net nodes that receive every universe. */
+  nodeAddresses: string[];
+  isOutputOn: boolean;
 }
 
-export const useDmxStore = create<DmxState>(() => ({ fixtures: [] }));
+export const useDmxStore = create<DmxState>(() => ({
+  fixtures: [],
+  nodeAddresses: [],
+  isOutputOn: true,
+}));
 
-/** Keyed by `buildSliderKey`. Returns a new object on each call. */
+/** Whether there is something to send and somewhere to send it. */
+export function selectIsRigActive(state: DmxState): boolean {
+  const { isOutputOn, nodeAddresses, fixtures } = state;
+  return isOutputOn && nodeAddresses.length > 0 && fixtures.length > 0;
+}
+
+/** The modulated sliders, keyed by `buildSliderKey`. Returns a new object on each call. */
 export function selectFixtureSliders(
   state: DmxState,
 ): Record<string, SliderRef> {
   return Object.fromEntries(
     state.fixtures.flatMap(({ id, sliders }) =>
-      FIXTURE_SLIDER_NAMES.map(name => [
-        buildSliderKey(id, name),
-        sliders[name],
-      ]),
+      FIXTURE_SLIDER_NAMES.filter(name => sliders[name].modulation).map(
+        name => [buildSliderKey(id, name), sliders[name]],
+      ),
     ),
   );
 }
 
 export const dmxPersistence = definePersistence(useDmxStore, {
   key: 'dmx',
-  serialize: () => ({}),
-  restore: () => ({}),
+  serialize: state => ({ ...state }),
+  restore: (reader, state) => ({
+    fixtures: reader.readList('fixtures', fixtureSchema),
+    nodeAddresses: reader.readList('nodeAddresses', nodeAddressSchema),
+    isOutputOn: reader.readValue('isOutputOn', z.boolean()) ?? state.isOutputOn,
+  }),
 });

@@ -3,6 +3,7 @@ import type { SliderRef } from './slider.type';
 export const FIXTURE_TYPES = ['par', 'ledBar'] as const;
 export const FIXTURE_LAYOUTS = ['rgb', 'rgbw', 'dimmerRgb'] as const;
 export const COLOR_SOURCES = ['output', 'sliders'] as const;
+export const LINE_ORIENTATIONS = ['horizontal', 'vertical'] as const;
 export const FIXTURE_SLIDER_NAMES = [
   'intensity',
   'red',
@@ -32,7 +33,7 @@ export interface FixturePatch {
 
 /** The line across the output from which a bar takes its colours. */
 export interface SampleLine {
-  orientation: 'horizontal' | 'vertical';
+  orientation: (typeof LINE_ORIENTATIONS)[number];
   /** 0 is the top or left edge, and 1 the bottom or right edge. */
   position: number;
   isReversed: boolean;

@@ -1,3 +1,4 @@
+import { createSignal } from '@/src/libs/events/signal';
 import type {
   DiscoveredService,
   Discovery,
@@ -20,19 +21,15 @@ export interface FakeDiscovery extends Discovery {
 
 export function createFakeDiscovery(): FakeDiscovery {
   const services = new Set<AddressedService>();
-  const listeners = new Set<() => void>();
+  const servicesChange = createSignal();
   let access: LocalNetworkAccess = 'granted';
-
-  function notifyListeners(): void {
-    listeners.forEach(listener => listener());
-  }
 
   function addService(service: AddressedService): Unsubscribe {
     services.add(service);
-    notifyListeners();
+    servicesChange.emit();
     return () => {
       services.delete(service);
-      notifyListeners();
+      servicesChange.emit();
     };
   }
 
@@ -49,14 +46,13 @@ export function createFakeDiscovery(): FakeDiscovery {
       addService({ ...service, address: LOCAL_ADDRESS }),
     browseServices(type, listener) {
       const reportServices = () => listener(listServices(type));
-      listeners.add(reportServices);
       reportServices();
-      return () => listeners.delete(reportServices);
+      return servicesChange.addListener(reportServices);
     },
     checkLocalNetworkAccess: async () => access,
     setLocalNetworkAccess(nextAccess) {
       access = nextAccess;
-      notifyListeners();
+      servicesChange.emit();
     },
   };
 }
