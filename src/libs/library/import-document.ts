@@ -1,0 +1,49 @@
+import { createId } from '@/src/libs/identifier/create-id';
+import type { PickedDocument } from '@/src/types/library.type';
+import { MediaError, type MediaErrorCode } from '@/src/types/media.type';
+import type { Services } from '@/src/types/services.type';
+import { splitFileName } from './file-name';
+import type { MediaDescription } from './media-description';
+
+const MEDIA_DIRECTORY = 'media';
+
+export type ImportServices = Pick<
+  Services,
+  'documentPicker' | 'files' | 'mediaDecoder'
+>;
+
+export type ImportResult =
+  | { isImported: true; media: MediaDescription }
+  | { isImported: false; cause: MediaErrorCode | 'copyFailed' };
+
+/** Copies `document` into app storage and identifies it by its content. A failure leaves no copy. */
+export async function importDocument(
+  { documentPicker, files, mediaDecoder }: ImportServices,
+  document: PickedDocument,
+  defaultName: string,
+): Promise<ImportResult> {
+  const { baseName, extension } = splitFileName(document.name);
+  const path = `${MEDIA_DIRECTORY}/${createId()}${extension}`;
+  try {
+    await files.createDirectory(MEDIA_DIRECTORY);
+    await documentPicker.copyDocument(document, path);
+    const { kind, size, durationSec } = await mediaDecoder.probeMedia(
+      files.getUri(path),
+    );
+    return {
+      isImported: true,
+      media: {
+        kind,
+        origin: 'files',
+        sourceRef: path,
+        name: baseName || defaultName,
+        durationSec,
+        ...size,
+      },
+    };
+  } catch (error) {
+    await files.deleteFile(path);
+    const cause = error instanceof MediaError ? error.code : 'copyFailed';
+    return { isImported: false, cause };
+  }
+}

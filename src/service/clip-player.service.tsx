@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import Video, { ViewType } from 'react-native-video';
+import type { ClipPlayerProps } from '@/src/types/library.type';
+
+export function ClipPlayer({
+  uri,
+  hasControls = false,
+  onError,
+}: ClipPlayerProps) {
+  return (
+    <Video
+      source={{ uri }}
+      controls={hasControls}
+      repeat={!hasControls}
+      resizeMode="contain"
+      onError={onError}
+      muted
+      // The microphone owns the audio session and the audio focus.
+      disableAudioSessionManagement
+      disableFocus
+      // AirPlay and a wired display belong to the mix.
+      allowsExternalPlayback={false}
+      // A surface view ignores the sheet's transform and rounded corners.
+      viewType={ViewType.TEXTURE}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
