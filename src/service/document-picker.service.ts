@@ -14,10 +14,12 @@ function convertUriToPath(fileUri: string): string {
 
 export function createDocumentPicker(files: FileStorage): DocumentPicker {
   return {
-    async pickDocuments() {
+    async pickDocuments(selection) {
       try {
         // Every type is offered, because the content decides what plays.
-        const documents = await pick({ allowMultiSelection: true });
+        const documents = await pick({
+          allowMultiSelection: selection === 'multiple',
+        });
         return documents.map(({ uri, name }) => ({ uri, name: name ?? '' }));
       } catch (error) {
         if (

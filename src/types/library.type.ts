@@ -36,7 +36,7 @@ export interface PickedDocument {
 
 export interface DocumentPicker {
   /** Resolves with an empty list when the user cancels. */
-  pickDocuments(): Promise<PickedDocument[]>;
+  pickDocuments(selection: 'single' | 'multiple'): Promise<PickedDocument[]>;
   /** `path` is relative to app storage, and its directory exists. */
   copyDocument(document: PickedDocument, path: string): Promise<void>;
 }

@@ -4,11 +4,11 @@ import type { DocumentPicker } from '@/src/types/library.type';
 /** The browser's file chooser. */
 export function createFakeDocumentPicker(files: FakeFiles): DocumentPicker {
   return {
-    pickDocuments: () =>
+    pickDocuments: selection =>
       new Promise(resolve => {
         const input = document.createElement('input');
         input.type = 'file';
-        input.multiple = true;
+        input.multiple = selection === 'multiple';
         input.oncancel = () => resolve([]);
         input.onchange = () =>
           resolve(

@@ -12,9 +12,11 @@ export type ImportServices = Pick<
   'documentPicker' | 'files' | 'mediaDecoder'
 >;
 
-export type ImportResult =
+export type ImportFailureCause = MediaErrorCode | 'copyFailed';
+
+type ImportResult =
   | { isImported: true; media: MediaDescription }
-  | { isImported: false; cause: MediaErrorCode | 'copyFailed' };
+  | { isImported: false; cause: ImportFailureCause };
 
 /** Copies `document` into app storage and identifies it by its content. A failure leaves no copy. */
 export async function importDocument(

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { Button } from '@/src/components/ui/button.component';
+import { EmptyState } from '@/src/components/ui/empty-state.component';
+import { useDocumentImport } from '@/src/hooks/useDocumentImport';
+import { useServices } from '@/src/hooks/useServices';
+import { registerAsset } from '@/src/store/library.actions';
+import { useAssetStore } from '@/src/store/useAssetStore';
+import { FileRow } from './file-row.component';
+import { ImportFailureCards } from './import-failure-cards.component';
+
+export function FilesTab() {
+  const { t } = useTranslation('library');
+  const { clock } = useServices();
+  const importedAssets = useAssetStore(
+    useShallow(({ assets }) =>
+      Object.values(assets)
+        .filter(({ origin }) => origin === 'files')
+        .sort((first, second) => second.addedAt.localeCompare(first.addedAt)),
+    ),
+  );
+  const { importDocuments, isImporting, failures } = useDocumentImport(
+    'multiple',
+    media => registerAsset(media, clock.getEpochMs()),
+  );
+  const importButton = (
+    <Button
+      icon="tray-arrow-down"
+      label={t('files.import')}
+      isBusy={isImporting}
+      onPress={importDocuments}
+    />
+  );
+
+  return (
+    <View className="w-full max-w-[680px] flex-1 self-center">
+      <FlatList
+        data={importedAssets}
+        keyExtractor={asset => asset.id}
+        renderItem={({ item }) => <FileRow asset={item} />}
+        contentContainerStyle={{ flexGrow: 1 }}
+        ListHeaderComponent={
+          <ImportFailureCards failures={failures} className="mx-3 mb-2" />
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="folder-play-outline"
+            title={t('files.emptyTitle')}
+            hint={t('files.emptyHint')}
+          >
+            <View className="mt-4">{importButton}</View>
+          </EmptyState>
+        }
+      />
+      {importedAssets.length > 0 && (
+        <View className="px-3 py-2">{importButton}</View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,10 @@
+/** `m:ss`, or `h:mm:ss` from one hour. */
+export function formatDuration(durationSec: number): string {
+  const totalSeconds = Math.round(durationSec);
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  return hours > 0
+    ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}`
+    : `${minutes}:${seconds}`;
+}

@@ -1,0 +1,41 @@
+import { createId } from '@/src/libs/identifier/create-id';
+import type { MediaDescription } from '@/src/libs/library/media-description';
+import type { Asset } from '@/src/types/asset.type';
+import type { FileStorage } from '@/src/types/platform.type';
+import { removeAsset, saveAsset, useAssetStore } from './useAssetStore';
+
+/** Returns the stored asset with this `sourceRef`, or stores a new one. */
+export function registerAsset(media: MediaDescription, epochMs: number): Asset {
+  const storedAsset = Object.values(useAssetStore.getState().assets).find(
+    ({ sourceRef }) => sourceRef === media.sourceRef,
+  );
+  if (storedAsset) {
+    return storedAsset;
+  }
+  const addedAt = new Date(epochMs).toISOString();
+  const asset = { ...media, id: createId(), addedAt };
+  saveAsset(asset);
+  return asset;
+}
+
+/** Points `assetId` at other media. Channels and launcher items refer to the id, so they follow. */
+export function relinkAsset(
+  assetId: string,
+  media: MediaDescription,
+  epochMs: number,
+): void {
+  saveAsset({
+    ...media,
+    id: assetId,
+    addedAt: new Date(epochMs).toISOString(),
+  });
+}
+
+/** Rejects, and keeps the asset, if its file cannot be deleted. */
+export async function deleteImportedAsset(
+  asset: Asset,
+  files: Pick<FileStorage, 'deleteFile'>,
+): Promise<void> {
+  await files.deleteFile(asset.sourceRef);
+  removeAsset(asset.id);
+}
