@@ -21,12 +21,11 @@ export const bandBarsEffect: EffectDefinition = {
     inputs: ['audio'],
     sksl: `
       half4 main(float2 uv) {
-        float barCount = roundNearest(count);
-        float barIndex = floor(uv.x * barCount);
-        float position = barIndex / (barCount - 1.0) * 2.0;
+        float barIndex = floor(uv.x * count);
+        float position = barIndex / (count - 1.0) * 2.0;
         float level = mix(mix(audio.x, audio.y, saturate(position)), audio.z, saturate(position - 1.0));
         float variation = 0.75 + 0.25 * sin((hashCell(float2(barIndex, 3.0)) + speedPhase) * TAU);
-        float horizontalDistance = (abs(fract(uv.x * barCount) - 0.5) - 0.5 + gap * 0.45) * aspect / barCount;
+        float horizontalDistance = (abs(fract(uv.x * count) - 0.5) - 0.5 + gap * 0.45) * aspect / count;
         float verticalDistance = abs(uv.y - 0.5) - 0.02 - 0.5 * level * variation;
         float coverage = getCoverage(max(horizontalDistance, verticalDistance), EDGE_WIDTH);
         return source.eval(uv) * mix(coverage, 1.0, original);

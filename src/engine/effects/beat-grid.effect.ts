@@ -21,8 +21,7 @@ export const beatGridEffect: EffectDefinition = {
     inputs: ['beat'],
     sksl: `
       half4 main(float2 uv) {
-        float rowCount = roundNearest(rows);
-        float2 cell = floor(uv * float2(roundNearest(rowCount * aspect), rowCount));
+        float2 cell = floor(uv * float2(roundNearest(rows * aspect), rows));
         float position = beat * snapToPowerOfTwo(perBeat);
         float isLit = step(hashCell(cell + floor(position) * float2(7.0, 13.0)), density);
         float envelope = 1.0 - 0.6 * fract(position) * fract(position);

@@ -22,7 +22,7 @@ export const hueStepEffect: EffectDefinition = {
         half4 color = source.eval(uv);
         half3 rgb = getStraightRgb(color);
         float stepIndex = floor(beat * snapToPowerOfTwo(perBeat));
-        half3 shifted = rotateHue(rgb, fract(stepIndex / roundNearest(steps)));
+        half3 shifted = rotateHue(rgb, fract(stepIndex / steps));
         return toPremultiplied(mix(rgb, shifted, amount), color.a);
       }
     `,

@@ -24,7 +24,7 @@ export const kaleidoscopeEffect: EffectDefinition = {
     sksl: `
       half4 main(float2 uv) {
         float2 point = toCentered(uv);
-        float wedgeTurns = 1.0 / roundNearest(segments);
+        float wedgeTurns = 1.0 / segments;
         float foldedTurns = abs(mod(getTurns(point) + 0.25, wedgeTurns) - 0.5 * wedgeTurns);
         float2 folded = getDirection(foldedTurns + spinPhase) * length(point) / zoom;
         return source.eval(reflectUv(toUv(folded - getDirection(spinPhase) * offset * 0.6)));

@@ -13,7 +13,7 @@ export function defineAngle(defaultValue: number): ParameterSpec {
   return { min: 0, max: 360, defaultValue, unit: 'degrees' };
 }
 
-/** Modulation gives fractions, so a shader that needs an integer rounds it. */
+/** The engine rounds the value, also when it is modulated. */
 export function defineCount(
   defaultValue: number,
   min: number,

@@ -18,7 +18,7 @@ export const polarEffect: EffectDefinition = {
     sksl: `
       half4 main(float2 uv) {
         float2 point = toCentered(uv);
-        float across = (getTurns(point) + 0.25 - spinPhase) * 2.0 * roundNearest(count);
+        float across = (getTurns(point) + 0.25 - spinPhase) * 2.0 * count;
         return source.eval(reflectUv(float2(across, 1.0 - length(point) * 1.6 / zoom)));
       }
     `,

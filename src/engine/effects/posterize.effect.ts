@@ -14,7 +14,7 @@ export const posterizeEffect: EffectDefinition = {
     sksl: `
       half4 main(float2 uv) {
         half4 color = source.eval(uv);
-        float intervalCount = roundNearest(steps) - 1.0;
+        float intervalCount = steps - 1.0;
         return toPremultiplied(floor(getStraightRgb(color) * intervalCount + 0.5) / intervalCount, color.a);
       }
     `,

@@ -22,7 +22,7 @@ export const spiralEffect: EffectDefinition = {
         float turns = getTurns(point);
         float depth = log(length(point) + 0.001) * 0.9 / zoom;
         // Both coordinates advance by a multiple of 2 per turn, so the reflection hides the seam.
-        float across = turns * 2.0 * roundNearest(count) - depth * 0.5;
+        float across = turns * 2.0 * count - depth * 0.5;
         return source.eval(reflectUv(float2(across, depth + 2.0 * (turns - speedPhase))));
       }
     `,

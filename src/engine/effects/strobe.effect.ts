@@ -24,7 +24,7 @@ export const strobeEffect: EffectDefinition = {
       half4 main(float2 uv) {
         float requestedPerBeat = snapToPowerOfTwo(perBeat);
         // Halving keeps the flashes on the beat grid while it limits their rate.
-        float excess = requestedPerBeat * bpm / 60.0 / roundNearest(maxFlashRate);
+        float excess = requestedPerBeat * bpm / 60.0 / maxFlashRate;
         float flashesPerBeat = requestedPerBeat / exp2(max(ceil(log2(excess) - 0.0001), 0.0));
         bool isFlashing = fract(beat * flashesPerBeat) < mix(0.1, 0.9, duration);
         half4 color = source.eval(uv);

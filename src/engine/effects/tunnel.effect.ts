@@ -26,7 +26,7 @@ export const tunnelEffect: EffectDefinition = {
         float2 point = toCentered(uv);
         float radius = length(point);
         float depth = 0.35 / (radius + 0.03);
-        float across = (getTurns(point) + twist * depth * 0.3) * 2.0 * roundNearest(count);
+        float across = (getTurns(point) + twist * depth * 0.3) * 2.0 * count;
         half4 color = source.eval(reflectUv(float2(across, depth + 2.0 * speedPhase)));
         return half4(color.rgb * smoothstep(0.0, 0.05 + fog * 0.5, radius), color.a);
       }

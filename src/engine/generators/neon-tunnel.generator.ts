@@ -22,9 +22,8 @@ export const neonTunnelGenerator: GeneratorDefinition = {
       half4 main(float2 uv) {
         float2 point = toCentered(uv);
         float radius = length(point) + 0.001;
-        float sideCount = roundNearest(sides);
-        float sidePosition = fract((getTurns(point) + twist * 0.25 * log(radius)) * sideCount) - 0.5;
-        float depth = -log(radius * cos(sidePosition * TAU / sideCount)) * 3.0 + speedPhase * 8.0;
+        float sidePosition = fract((getTurns(point) + twist * 0.25 * log(radius)) * sides) - 0.5;
+        float depth = -log(radius * cos(sidePosition * TAU / sides)) * 3.0 + speedPhase * 8.0;
         float ring = exp(-abs(fract(depth) - 0.5) * 7.0);
         float rail = 0.4 * exp((abs(sidePosition) - 0.5) * 30.0);
         float level = (ring * 1.1 + rail) * smoothstep(0.0, 0.3, radius);

@@ -24,9 +24,8 @@ export const raysGenerator: GeneratorDefinition = {
       half4 main(float2 uv) {
         float2 point = toCentered(uv);
         float radius = length(point);
-        float rayCount = roundNearest(count);
-        float wave = abs(fract((getTurns(point) - spinPhase + twist * radius) * rayCount) - 0.5);
-        float feather = EDGE_WIDTH * rayCount / (radius * TAU + 0.01) + softness * 0.25;
+        float wave = abs(fract((getTurns(point) - spinPhase + twist * radius) * count) - 0.5);
+        float feather = EDGE_WIDTH * count / (radius * TAU + 0.01) + softness * 0.25;
         float level = getCoverage(wave - 0.25, feather) * (0.85 - 0.45 * radius) + exp(-radius * 9.0);
         return half4(getGlowColor(level, hue / 360.0 + hueSpread * radius, 0.0), 1.0);
       }
