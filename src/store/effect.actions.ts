@@ -1,15 +1,21 @@
+import { t } from 'i18next';
 import { createEffect } from '@/src/libs/channel/layer';
-import { moveItem } from '@/src/libs/channel/undo';
+import { applyUndoEntry, moveItem } from '@/src/libs/channel/undo';
+import { getEffectName } from '@/src/libs/effect/effect-names';
+import { clamp } from '@/src/libs/math/clamp';
 import { createSlider } from '@/src/libs/slider/slider-ref';
 import type { Channel } from '@/src/types/channel.type';
 import type { EffectDefinition } from '@/src/types/effect-definition.type';
+import type { Effect } from '@/src/types/effect.type';
 import type { SliderRef, SliderSpec } from '@/src/types/slider.type';
 import { pushUndoEntry } from './undo.actions';
 import {
   editChannel,
+  editShow,
   useChannelStore,
   type ChannelState,
 } from './useChannelStore';
+import { showNotice } from './useNoticeStore';
 
 /** A record stored by an older version may lack a parameter. It then starts from `spec`. */
 function patchSlider(
@@ -48,9 +54,10 @@ export function addEffect(
   return isAdded ? effect.id : null;
 }
 
+/** A `toIndex` outside the chain moves the effect to the nearest end. */
 export function moveEffect(effectId: string, toIndex: number): void {
-  editEffectChannel(effectId, ({ layer }, effectIndex) => {
-    moveItem(layer.effects, effectIndex, toIndex);
+  editEffectChannel(effectId, ({ layer: { effects } }, effectIndex) => {
+    moveItem(effects, effectIndex, clamp(toIndex, 0, effects.length - 1));
   });
 }
 
@@ -61,7 +68,21 @@ export function toggleEffectBypass(effectId: string): void {
   });
 }
 
-export function deleteEffect(effectId: string): void {
+/** Undoes this deletion, also when other edits followed it. */
+function restoreEffect(effectId: string): void {
+  editShow(({ channels, undoEntries }) => {
+    const entryIndex = undoEntries.findIndex(
+      entry => entry.kind === 'deleteEffect' && entry.effect.id === effectId,
+    );
+    if (entryIndex >= 0) {
+      const [entry] = undoEntries.splice(entryIndex, 1);
+      applyUndoEntry(channels, entry);
+    }
+  });
+}
+
+/** Shows a notice that offers to undo it. */
+export function deleteEffect({ id: effectId, type }: Effect): void {
   editEffectChannel(effectId, (channel, effectIndex, draft) => {
     const [effect] = channel.layer.effects.splice(effectIndex, 1);
     pushUndoEntry(draft, {
@@ -70,6 +91,11 @@ export function deleteEffect(effectId: string): void {
       effect,
       effectIndex,
     });
+  });
+  showNotice({
+    tone: 'info',
+    message: t('effects:deleted', { name: getEffectName(type) }),
+    action: { label: t('undo'), onPress: () => restoreEffect(effectId) },
   });
 }
 
