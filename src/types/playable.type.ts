@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+import type { SourceFrame } from './frame.type';
 import type { SliderRef } from './slider.type';
 
 export const CAMERA_POSITIONS = ['back', 'front'] as const;
@@ -33,4 +35,28 @@ export type PlayableOfType<Type extends PlayableType> = {
 
 export type Playable = PlayableOfType<PlayableType>;
 
-export type PlayableServices = object;
+export interface CameraHostProps {
+  position: CameraPosition;
+  /** False stops the capture and keeps the session configured. */
+  isActive: boolean;
+  /** True when frames flow. False when the camera is absent, in use elsewhere or has failed. */
+  onAvailabilityChange: (isAvailable: boolean) => void;
+}
+
+/** One camera buffer. The camera may stall until it is released. */
+export interface CameraCapture extends Omit<SourceFrame, 'isOpaque'> {
+  position: CameraPosition;
+  /** Disposes `image` and returns the buffer to the camera. */
+  release(): void;
+}
+
+export interface Camera {
+  /** Draws nothing. It runs one camera while it is mounted, and requires the permission. */
+  CameraHost: ComponentType<CameraHostProps>;
+  /** Worklet, called on the UI runtime. Returns the newest capture once, or undefined. */
+  takeCapture: () => CameraCapture | undefined;
+}
+
+export interface PlayableServices {
+  camera: Camera;
+}

@@ -1,0 +1,82 @@
+import { makeMutable } from 'react-native-reanimated';
+import type { Camera, CameraPosition } from '@/src/types/playable.type';
+import type {
+  SourceFactory,
+  SourceHost,
+  SourceInputs,
+  SourceStatus,
+} from '@/src/types/source.type';
+import { createCameraFeed, type CameraFeed } from './camera-feed';
+
+interface OpenSource {
+  host: SourceHost;
+  position: CameraPosition;
+}
+
+export interface CameraSources {
+  factory: SourceFactory<SourceInputs['camera']>;
+  /** Reports the status of the running camera to the channels that use it. */
+  setCameraStatus(status: SourceStatus): void;
+}
+
+/**
+ * Most phones cannot run two cameras, so the position that was chosen last
+ * runs. `onRequest` receives it after each change, or null when no source is open.
+ */
+export function createCameraSources(
+  takeCapture: Camera['takeCapture'],
+  onRequest: (position: CameraPosition | null) => void,
+): CameraSources {
+  // Created and read on the UI runtime only.
+  const sharedFeed = makeMutable<CameraFeed | null>(null);
+  /** Oldest first. */
+  let sources: OpenSource[] = [];
+  let cameraStatus: SourceStatus = { state: 'loading' };
+
+  function publishStatuses() {
+    const activePosition = sources.at(-1)?.position;
+    for (const { host, position } of sources) {
+      const isDisplaced =
+        position !== activePosition &&
+        cameraStatus.state !== 'permissionDenied';
+      host.setStatus(
+        isDisplaced ? { state: 'deviceUnavailable' } : cameraStatus,
+      );
+    }
+  }
+
+  function setSources(nextSources: OpenSource[]) {
+    sources = nextSources;
+    publishStatuses();
+    onRequest(sources.at(-1)?.position ?? null);
+  }
+
+  const factory: CameraSources['factory'] = (playable, host) => {
+    const listOtherSources = () =>
+      sources.filter(source => source.host !== host);
+
+    function openPosition({ config: { position } }: SourceInputs['camera']) {
+      host.setFrameSource(() => {
+        'worklet';
+        const feed = sharedFeed.get() ?? createCameraFeed(takeCapture);
+        sharedFeed.set(feed);
+        return feed.openSource(position);
+      });
+      setSources([...listOtherSources(), { host, position }]);
+    }
+
+    openPosition(playable);
+    return {
+      update: openPosition,
+      close: () => setSources(listOtherSources()),
+    };
+  };
+
+  return {
+    factory,
+    setCameraStatus: status => {
+      cameraStatus = status;
+      publishStatuses();
+    },
+  };
+}
