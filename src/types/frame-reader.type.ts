@@ -10,7 +10,7 @@ export interface PixelFrame {
 }
 
 export interface FrameReaderListener {
-  /** Called on the JavaScript runtime. The listener may keep `frame.data`. */
+  /** Called on the JavaScript runtime. `frame.data` is reused after the call. */
   onPixels(frame: PixelFrame): void;
   onError(error: Error): void;
 }

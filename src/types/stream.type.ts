@@ -1,9 +1,17 @@
+import type { TcpEndpoint } from './tcp.type';
+
 /** A sender announces this in its response headers and its Bonjour record. */
 export interface SenderIdentity {
   /** Stays the same across launches and addresses. */
   peerId: string;
   name: string;
 }
+
+/** A sender that Bonjour has found. */
+export type Peer = SenderIdentity & TcpEndpoint;
+
+export type SenderStatus =
+  { state: 'off' } | { state: 'listening'; port: number } | { state: 'failed' };
 
 export type ViewerKind = 'beamdeck' | 'syphonHelper' | 'player';
 

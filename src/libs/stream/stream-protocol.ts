@@ -1,7 +1,10 @@
+import type { ServiceType } from '@/src/types/discovery.type';
 import type { TcpEndpoint } from '@/src/types/tcp.type';
 
-/** Published as `_beamdeck._tcp`. */
-export const STREAM_SERVICE_TYPE = 'beamdeck';
+export const STREAM_SERVICE_TYPE: ServiceType = {
+  name: 'beamdeck',
+  protocol: 'tcp',
+};
 export const DEFAULT_STREAM_PORT = 7460;
 export const STREAM_PATH = '/live.flv';
 

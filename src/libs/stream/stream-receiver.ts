@@ -77,11 +77,11 @@ export function startStreamReceiver(
       endpoint,
       { ...options.request, method: 'GET' },
       {
-        onParameterSets: options.onParameterSets,
-        onAccessUnit(accessUnit) {
+        onParameterSets(parameterSets) {
           setStatus('receiving');
-          options.onAccessUnit(accessUnit);
+          options.onParameterSets(parameterSets);
         },
+        onAccessUnit: options.onAccessUnit,
         onEnd(response) {
           if (response?.status === HTTP_STATUS.forbidden && response.identity) {
             setStatus('accessCodeRejected');

@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '@/src/types/common.type';
 import type { Clock } from '@/src/types/platform.type';
+import type { ParameterSets } from '@/src/types/stream-codec.type';
 import type { Tcp, TcpEndpoint } from '@/src/types/tcp.type';
 import { createFlvReader, type VideoListener } from './flv-reader';
 import {
@@ -13,9 +14,11 @@ import { createHeadReader } from './http-head';
 import { ProtocolError, SILENCE_TIMEOUT_MS } from './stream-protocol';
 
 const WATCHDOG_INTERVAL_MS = 250;
+/** Each set starts a hardware decoder. */
+const MAX_SETS_PER_INTERVAL = 2;
 
 export interface StreamTransport {
-  tcp: Tcp;
+  tcp: Pick<Tcp, 'connect'>;
   clock: Clock;
 }
 
@@ -27,7 +30,7 @@ export interface StreamRequestListener extends VideoListener {
   onEnd(response: StreamResponse | null): void;
 }
 
-/** One connection to a sender. The first access unit reported is a keyframe. */
+/** One connection to a sender. Parameter sets are reported together with their first keyframe. */
 export function sendStreamRequest(
   { tcp, clock }: StreamTransport,
   endpoint: TcpEndpoint,
@@ -36,8 +39,9 @@ export function sendStreamRequest(
 ): Unsubscribe {
   const readHead = createHeadReader();
   let response: StreamResponse | null = null;
-  let hasParameterSets = false;
-  let hasKeyframe = false;
+  let pendingSets: ParameterSets | null = null;
+  let isDecodable = false;
+  let recentSetCount = 0;
   let isOpen = true;
   // Counted in timer calls, not elapsed time, so that a pause of this thread
   // is not mistaken for silence of the sender.
@@ -56,18 +60,29 @@ export function sendStreamRequest(
     }
   }
 
+  function reportParameterSets(parameterSets: ParameterSets): void {
+    recentSetCount += 1;
+    if (recentSetCount > MAX_SETS_PER_INTERVAL) {
+      throw new ProtocolError(
+        `more than ${MAX_SETS_PER_INTERVAL} parameter sets in ${WATCHDOG_INTERVAL_MS} ms`,
+      );
+    }
+    listener.onParameterSets(parameterSets);
+  }
+
   const readBody = createFlvReader({
     onParameterSets(parameterSets) {
-      hasParameterSets = true;
-      hasKeyframe = false;
-      if (isOpen) {
-        listener.onParameterSets(parameterSets);
-      }
+      pendingSets = parameterSets;
+      isDecodable = false;
     },
     onAccessUnit(accessUnit) {
       silentMs = 0;
-      hasKeyframe ||= hasParameterSets && accessUnit.isKeyframe;
-      if (isOpen && hasKeyframe) {
+      if (isOpen && pendingSets && accessUnit.isKeyframe) {
+        reportParameterSets(pendingSets);
+        pendingSets = null;
+        isDecodable = true;
+      }
+      if (isOpen && isDecodable) {
         listener.onAccessUnit(accessUnit);
       }
     },
@@ -88,6 +103,7 @@ export function sendStreamRequest(
   }
 
   const cancelWatchdog = clock.setInterval(() => {
+    recentSetCount = 0;
     silentMs += WATCHDOG_INTERVAL_MS;
     if (silentMs >= SILENCE_TIMEOUT_MS) {
       endRequest();

@@ -1,0 +1,62 @@
+import { Skia, type SkImage } from 'react-native-skia';
+import type { FrameSource } from '@/src/types/frame.type';
+import type {
+  StreamCodec,
+  StreamDecoding,
+} from '@/src/types/stream-codec.type';
+import { createPayloadEncoder, unwrapPayload } from './fake-encoder';
+import { createThumbnailSink, THUMBNAIL_INFO } from './thumbnail-frames';
+
+function createDecoding(): StreamDecoding {
+  let newestPayload: Uint8Array | null = null;
+
+  function createFrameSource(): FrameSource {
+    let image: SkImage | null = null;
+    return {
+      acquireFrame() {
+        if (!newestPayload) {
+          return undefined;
+        }
+        image?.dispose();
+        image = Skia.Image.MakeImage(
+          THUMBNAIL_INFO,
+          Skia.Data.fromBytes(newestPayload),
+          THUMBNAIL_INFO.width * 4,
+        );
+        newestPayload = null;
+        return image
+          ? { image, rotationDeg: 0, isMirrored: false, isOpaque: true }
+          : undefined;
+      },
+      dispose: () => image?.dispose(),
+    };
+  }
+
+  return {
+    createFrameSource,
+    submitAccessUnit: ({ data }) => {
+      newestPayload = unwrapPayload(data);
+    },
+    close: () => {
+      newestPayload = null;
+    },
+  };
+}
+
+/** Carries small uncompressed frames where a phone carries H.264. */
+export function createFakeStreamCodec() {
+  const encodings = new Set<object>();
+  const streamCodec: StreamCodec = {
+    async startEncoding(_format, listener) {
+      const encoder = createPayloadEncoder(listener);
+      encodings.add(encoder);
+      return {
+        createSink: () => createThumbnailSink(encoder.encodePayload),
+        requestKeyframe: encoder.requestKeyframe,
+        close: () => encodings.delete(encoder),
+      };
+    },
+    startDecoding: async () => createDecoding(),
+  };
+  return { streamCodec, getEncoderCount: () => encodings.size };
+}
