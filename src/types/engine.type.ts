@@ -1,7 +1,7 @@
 import type { SharedValue } from 'react-native-reanimated';
 import type { Asset } from './asset.type';
 import type { BeatClock } from './beat-clock.type';
-import type { Channel, Cue } from './channel.type';
+import type { Channel, Cue, Layer } from './channel.type';
 import type { Size, Unsubscribe } from './common.type';
 import type { CreateFrameSink } from './frame.type';
 import type { FrameRate } from './settings.type';
@@ -42,10 +42,14 @@ export type ThrottleLevel = 0 | 1 | 2;
 
 export interface EngineEvents {
   sourceStatus: { loadId: string; status: SourceStatus };
+  /** The layer has left the scene and the screen. */
+  sourceClosed: { loadId: string };
   /** The cue's transition began. The listener commits the cue to the channel. */
   cueStarted: { channelId: string; loadId: string };
   /** Sent once per second. */
   frameRate: { measuredFps: number };
+  /** An error that the engine caught in a layer, a sink or the loop. The loop continues. */
+  renderError: { description: string };
 }
 
 /** The JavaScript runtime's handle on the render loop. */
@@ -58,13 +62,21 @@ export interface Engine {
   /** Sliders outside the scene that the loop also modulates, keyed by `buildSliderKey`. */
   setAuxiliarySliders(sliders: Record<string, SliderRef>): void;
   setThrottleLevel(level: ThrottleLevel): void;
+  /** Compiles the GPU programs of `layers` ahead of their use, one chain per frame. */
+  prepareLayers(layers: Layer[]): void;
   registerSourceFactory<Type extends keyof SourceInputs>(
     type: Type,
     factory: SourceFactory<SourceInputs[Type]>,
   ): Unsubscribe;
   /** Closes and reopens the source of a layer, and re-enables it after a render error. */
   retrySource(loadId: string): void;
-  attachView(nativeId: number, target: ViewTarget, size: Size): Unsubscribe;
+  /** `size` is the view's layout size, and `pixelRatio` its pixels per layout unit. */
+  attachView(
+    nativeId: number,
+    target: ViewTarget,
+    size: Size,
+    pixelRatio?: number,
+  ): Unsubscribe;
   attachSink(options: SinkOptions): Unsubscribe;
   /** Resolves with a small base64 JPEG of the channel, or null if it has no frame. */
   captureThumbnail(channelId: string): Promise<string | null>;

@@ -1,0 +1,42 @@
+import { AlphaType, Skia, type SkImage } from 'react-native-skia';
+import type { CreateFrameSource, SourceFrame } from '@/src/types/frame.type';
+import { MediaError } from '@/src/types/media.type';
+
+/** Decodes on the calling thread. An encoded image would decode in its first draw and stall the loop. */
+function decodeStill(bytes: Uint8Array): SkImage {
+  const data = Skia.Data.fromBytes(bytes);
+  const encodedImage = Skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  const image = encodedImage?.makeNonTextureImage();
+  encodedImage?.dispose();
+  if (!image) {
+    throw new MediaError(
+      'corruptFile',
+      `Skia cannot decode a still of ${bytes.length} bytes`,
+    );
+  }
+  return image;
+}
+
+/** `bytes` is an upright JPEG or PNG. The frame source owns the decoded image. */
+export function createStillSource(bytes: Uint8Array): CreateFrameSource {
+  const image = decodeStill(bytes);
+  const isOpaque = image.getImageInfo().alphaType === AlphaType.Opaque;
+  return () => {
+    'worklet';
+    let pendingFrame: SourceFrame | undefined = {
+      image,
+      rotationDeg: 0,
+      isMirrored: false,
+      isOpaque,
+    };
+    return {
+      acquireFrame: () => {
+        const frame = pendingFrame;
+        pendingFrame = undefined;
+        return frame;
+      },
+      dispose: () => image.dispose(),
+    };
+  };
+}
