@@ -58,8 +58,8 @@ export function createCameraSources(
     function openPosition({ config: { position } }: SourceInputs['camera']) {
       host.setFrameSource(() => {
         'worklet';
-        const feed = sharedFeed.get() ?? createCameraFeed(takeCapture);
-        sharedFeed.set(feed);
+        const feed = sharedFeed.value ?? createCameraFeed(takeCapture);
+        sharedFeed.value = feed;
         return feed.openSource(position);
       });
       setSources([...listOtherSources(), { host, position }]);

@@ -27,12 +27,12 @@ export function createCountdownSourceFactory(
       function getText({ timeMs, playback }: FrameRequest): string {
         'worklet';
         const nextTimer = advanceCountdown(
-          timer.get(),
+          timer.value,
           timeMs,
           durationSec,
           playback,
         );
-        timer.set(nextTimer);
+        timer.value = nextTimer;
         const remainingSec = getRemainingSec(nextTimer.elapsedMs, config);
         return remainingSec === null
           ? ''
