@@ -7,6 +7,7 @@ import {
   restoreChannels,
   serializeChannels,
 } from '@/src/libs/channel/channel-records';
+import { combineLayers } from '@/src/libs/channel/layer';
 import type { UndoEntry } from '@/src/libs/channel/undo';
 import { definePersistence } from '@/src/libs/storage/persistence';
 import type { Channel, Cue } from '@/src/types/channel.type';
@@ -53,13 +54,28 @@ export function selectShowCost(state: ChannelState): number {
   return computeShowCost(state.channels, state.cues);
 }
 
+/** Carries each edited look over to the channel's waiting `keepsLook` cue. */
+function updateCueLooks(
+  state: ChannelState,
+  nextState: ChannelState,
+): ChannelState {
+  return produce(nextState, draft => {
+    for (const { id, layer } of nextState.channels) {
+      const cue = nextState.cues[id];
+      if (cue?.keepsLook && layer !== findChannel(state, id)?.layer) {
+        draft.cues[id].layer = combineLayers(layer, cue.layer);
+      }
+    }
+  });
+}
+
 /**
  * Applies `recipe` as one atomic change. A change that raises the cost past the
  * budget is refused with a notice. Returns whether the change was applied.
  */
 export function editShow(recipe: (draft: ChannelState) => void): boolean {
   const state = useChannelStore.getState();
-  const nextState = produce(state, recipe);
+  const nextState = updateCueLooks(state, produce(state, recipe));
   const nextCost = selectShowCost(nextState);
   const format = selectEffectiveFormat(useSettingsStore.getState());
   const missingUnits = computeMissingUnits(nextCost, format);

@@ -68,4 +68,6 @@ export interface Cue {
   layer: Layer;
   start: CueStart;
   transition: Transition;
+  /** The cue changes only the source, so its look follows the channel's until it starts. */
+  keepsLook?: boolean;
 }

@@ -27,6 +27,7 @@ export interface FileStorage {
   getUri(path: string): string;
   hasFile(path: string): Promise<boolean>;
   createDirectory(path: string): Promise<void>;
+  writeBase64(path: string, base64: string): Promise<void>;
   /** Resolves if the file is already absent. */
   deleteFile(path: string): Promise<void>;
   getFreeBytes(): Promise<number>;

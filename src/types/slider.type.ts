@@ -58,6 +58,8 @@ export interface SliderSpec {
   unit: SliderUnit;
   /** Logarithmic tracks require `min > 0`. */
   isLogarithmic?: boolean;
+  /** Positions on the track beyond the first. The unit decides when it is absent. */
+  stepCount?: number;
 }
 
 /** The latest device values. Each is normalized to 0..1. */

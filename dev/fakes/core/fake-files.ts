@@ -37,6 +37,13 @@ export function createFakeFiles(): FakeFiles {
     hasFile: async path =>
       (await (await cache).match(buildKey(path))) !== undefined,
     createDirectory: async () => {},
+    writeBase64: async (path, base64) =>
+      (await cache).put(
+        buildKey(path),
+        new Response(
+          Uint8Array.from(atob(base64), character => character.charCodeAt(0)),
+        ),
+      ),
     deleteFile: async path => {
       await (await cache).delete(buildKey(path));
     },

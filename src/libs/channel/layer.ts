@@ -1,5 +1,5 @@
 import { createId } from '@/src/libs/identifier/create-id';
-import { createSlider, createSliders } from '@/src/libs/slider/slider-ref';
+import { createSliders } from '@/src/libs/slider/slider-ref';
 import type { Channel, ChannelSource, Layer } from '@/src/types/channel.type';
 import type { EffectDefinition } from '@/src/types/effect-definition.type';
 import type { Effect } from '@/src/types/effect.type';
@@ -40,12 +40,18 @@ export function createEffect(definition: EffectDefinition): Effect {
 
 /** Keeps the look and the effects. The in and out points belong to the old clip, so they reset. */
 export function replaceLayerSource(layer: Layer, source: ChannelSource): Layer {
-  const sliders = {
-    ...layer.sliders,
-    inPoint: createSlider(CHANNEL_SLIDER_SPECS.inPoint),
-    outPoint: createSlider(CHANNEL_SLIDER_SPECS.outPoint),
+  return combineLayers(layer, createLayer(source));
+}
+
+/** The look and effects of `lookLayer`, with the source and the in and out points of `sourceLayer`. */
+export function combineLayers(lookLayer: Layer, sourceLayer: Layer): Layer {
+  const { inPoint, outPoint } = sourceLayer.sliders;
+  return {
+    ...lookLayer,
+    loadId: sourceLayer.loadId,
+    source: sourceLayer.source,
+    sliders: { ...lookLayer.sliders, inPoint, outPoint },
   };
-  return { ...layer, loadId: createId(), source, sliders };
 }
 
 /** Gives the layer, its playable and its effects new ids. */

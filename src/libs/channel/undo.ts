@@ -1,5 +1,6 @@
 import type { Channel, Layer } from '@/src/types/channel.type';
 import type { Effect } from '@/src/types/effect.type';
+import { combineLayers } from './layer';
 
 /** What one edit removed or moved. Undoing it keeps the edits that were made since. */
 export type UndoEntry =
@@ -37,10 +38,7 @@ export function applyUndoEntry(channels: Channel[], entry: UndoEntry): void {
       moveItem(channels, channels.indexOf(channel), entry.channelIndex);
       break;
     case 'replaceSource':
-      channel.layer.loadId = entry.layer.loadId;
-      channel.layer.source = entry.layer.source;
-      channel.layer.sliders.inPoint = entry.layer.sliders.inPoint;
-      channel.layer.sliders.outPoint = entry.layer.sliders.outPoint;
+      channel.layer = combineLayers(channel.layer, entry.layer);
       break;
     case 'replaceLayer':
       channel.layer = entry.layer;

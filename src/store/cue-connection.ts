@@ -1,0 +1,70 @@
+import type { Unsubscribe } from '@/src/types/common.type';
+import type { Engine, EngineEvents } from '@/src/types/engine.type';
+import type { Clock } from '@/src/types/platform.type';
+import type { SourceStatus } from '@/src/types/source.type';
+import { commitCue } from './load.actions';
+import {
+  advanceSlideshow,
+  skipFailedItem,
+  stopSlideshow,
+} from './slideshow-run.actions';
+import { useChannelStore, type ChannelState } from './useChannelStore';
+import { useSlideshowStore } from './useSlideshowStore';
+
+const UNPLAYABLE_STATES: SourceStatus['state'][] = [
+  'missing',
+  'failed',
+  'permissionDenied',
+  'deviceUnavailable',
+  'accessCodeRejected',
+];
+
+function handleSourceStatus({
+  loadId,
+  status,
+}: EngineEvents['sourceStatus']): void {
+  const { run } = useSlideshowStore.getState();
+  if (run?.cuedLoadId === loadId && UNPLAYABLE_STATES.includes(status.state)) {
+    skipFailedItem(run);
+  }
+}
+
+/** A manual load or the deletion of its channel removes the slideshow's cue, which ends it. */
+function handleChannelChange({ channels, cues }: ChannelState): void {
+  const { run } = useSlideshowStore.getState();
+  if (!run) {
+    return;
+  }
+  const isCued = cues[run.channelId]?.layer.loadId === run.cuedLoadId;
+  const hasStarted = channels.some(
+    ({ layer }) => layer.loadId === run.cuedLoadId,
+  );
+  if (!isCued && !hasStarted) {
+    stopSlideshow();
+  }
+}
+
+/** Commits each cue that the engine starts, and keeps a running slideshow one item ahead. */
+export function connectCues(
+  engine: Pick<Engine, 'addListener'>,
+  clock: Clock,
+): Unsubscribe {
+  function handleCueStart({
+    channelId,
+    loadId,
+  }: EngineEvents['cueStarted']): void {
+    const { run } = useSlideshowStore.getState();
+    const isSlideshowCue = run?.cuedLoadId === loadId;
+    commitCue(channelId, loadId, !isSlideshowCue);
+    if (isSlideshowCue) {
+      advanceSlideshow(run, clock.getTimeMs());
+    }
+  }
+
+  const subscriptions = [
+    engine.addListener('cueStarted', handleCueStart),
+    engine.addListener('sourceStatus', handleSourceStatus),
+    useChannelStore.subscribe(handleChannelChange),
+  ];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}

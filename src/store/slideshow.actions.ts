@@ -1,0 +1,66 @@
+import { t } from 'i18next';
+import { produce } from 'immer';
+import { moveItem } from '@/src/libs/channel/undo';
+import { createId } from '@/src/libs/identifier/create-id';
+import type { Slideshow } from '@/src/types/slideshow.type';
+import { stopSlideshow } from './slideshow-run.actions';
+import { showNotice } from './useNoticeStore';
+import { useSlideshowStore } from './useSlideshowStore';
+
+function editSlideshows(recipe: (draft: Slideshow[]) => unknown): void {
+  useSlideshowStore.setState(({ slideshows }) => ({
+    slideshows: produce(slideshows, draft => {
+      recipe(draft);
+    }),
+  }));
+}
+
+export function createSlideshow(): string {
+  const id = createId();
+  editSlideshows(draft =>
+    draft.push({
+      id,
+      name: t('slideshow:defaultName', { number: draft.length + 1 }),
+      itemIds: [],
+      dwell: 8,
+      dwellUnit: 'sec',
+      transition: 'fade',
+      transitionSec: 1,
+    }),
+  );
+  return id;
+}
+
+/** A running slideshow follows the change from its next item on. */
+export function updateSlideshow(
+  slideshowId: string,
+  patch: Partial<Slideshow>,
+): void {
+  useSlideshowStore.setState(({ slideshows }) => ({
+    slideshows: slideshows.map(slideshow =>
+      slideshow.id === slideshowId ? { ...slideshow, ...patch } : slideshow,
+    ),
+  }));
+}
+
+export function moveSlideshow(fromIndex: number, toIndex: number): void {
+  editSlideshows(draft => moveItem(draft, fromIndex, toIndex));
+}
+
+export function deleteSlideshow(slideshow: Slideshow): void {
+  const { slideshows, run } = useSlideshowStore.getState();
+  const slideshowIndex = slideshows.findIndex(({ id }) => id === slideshow.id);
+  if (run?.slideshowId === slideshow.id) {
+    stopSlideshow();
+  }
+  editSlideshows(draft => draft.splice(slideshowIndex, 1));
+  showNotice({
+    tone: 'info',
+    message: t('launcher:deleted', { name: slideshow.name }),
+    action: {
+      label: t('launcher:undo'),
+      onPress: () =>
+        editSlideshows(draft => draft.splice(slideshowIndex, 0, slideshow)),
+    },
+  });
+}
