@@ -1,6 +1,5 @@
 module.exports = {
   testEnvironment: 'node',
-  roots: ['src', 'dev', 'test', 'desktop-helper'],
   testMatch: ['**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['/node_modules/', '/test/interop/'],
   transformIgnorePatterns: ['node_modules/(?!(nanoid|react-native-skia)/)'],

@@ -95,15 +95,13 @@ it('refuses an undo that would exceed the budget and keeps it available', () => 
 
 it('never exceeds the budget in any sequence of adds, deletions and undos', () => {
   const editArbitrary = fc.oneof(
-    fc
-      .nat(40)
-      .map(
-        cost => () =>
-          addChannel({
-            ...createLayer(),
-            effects: [createUnknownEffect(cost)],
-          }),
-      ),
+    fc.nat(40).map(
+      cost => () =>
+        addChannel({
+          ...createLayer(),
+          effects: [createUnknownEffect(cost)],
+        }),
+    ),
     fc
       .nat(9)
       .map(channelIndex => () => deleteChannel(listChannelIds()[channelIndex])),
