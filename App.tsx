@@ -1,6 +1,7 @@
 import '@/src/locales/i18n';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from '@/src/components/ui/error-boundary.component';
 import { ServicesContext } from '@/src/hooks/useServices';
 import { MainNavigator } from '@/src/navigations/MainNavigator';
 import { DmxProvider } from '@/src/providers/dmx.provider';
@@ -19,6 +20,7 @@ import type { Services } from '@/src/types/services.type';
 
 /** Outermost first. Each may use the contexts of those before it. */
 const PROVIDERS = [
+  ErrorBoundary,
   NoticeProvider,
   StorageProvider,
   EngineProvider,

@@ -1,3 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { ItemOptionsSheet } from '@/src/components/launcher/item-options-sheet.component';
+import { LauncherGrid } from '@/src/components/launcher/launcher-grid.component';
+import { SyncStatus } from '@/src/components/launcher/sync-status.component';
+import { LoadTargetBar } from '@/src/components/library/load-target-bar.component';
+import { SlideshowBar } from '@/src/components/slideshow/slideshow-bar.component';
+import { EmptyState } from '@/src/components/ui/empty-state.component';
+import { Page } from '@/src/components/ui/page.component';
+import { useLauncherItems } from '@/src/hooks/useLauncherItems';
+
 export function LauncherPage() {
-  return null;
+  const { t } = useTranslation(['launcher', 'slideshow']);
+  const navigation = useNavigation();
+  const items = useLauncherItems();
+  const [optionsItemId, setOptionsItemId] = useState<string>();
+  const optionsIndex = items.findIndex(item => item.id === optionsItemId);
+
+  return (
+    <Page
+      title={t('title')}
+      isTab
+      isFullWidth
+      isScrollable={items.length === 0}
+      action={{
+        icon: 'play-box-multiple',
+        label: t('slideshow:open'),
+        onPress: () => navigation.navigate('Slideshow'),
+      }}
+    >
+      <View className="flex-row items-center justify-between gap-3 px-3">
+        <SyncStatus />
+        <Text className="text-[13px] font-semibold text-secondary">
+          {t('itemCount', { count: items.length })}
+        </Text>
+      </View>
+      {items.length === 0 ? (
+        <EmptyState
+          icon="view-grid-plus-outline"
+          title={t('emptyTitle')}
+          hint={t('emptyHint')}
+          action={{
+            label: t('openPerformance'),
+            onPress: () => navigation.navigate('Performance'),
+          }}
+        />
+      ) : (
+        <>
+          <View className="-mt-2">
+            <LoadTargetBar />
+          </View>
+          <LauncherGrid items={items} onOpenOptions={setOptionsItemId} />
+          <SlideshowBar />
+        </>
+      )}
+      {optionsIndex >= 0 && (
+        <ItemOptionsSheet
+          item={items[optionsIndex]}
+          itemIndex={optionsIndex}
+          itemCount={items.length}
+          onClose={() => setOptionsItemId(undefined)}
+        />
+      )}
+    </Page>
+  );
 }

@@ -1,5 +1,44 @@
-import type { PropsWithChildren } from 'react';
+import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
+import { useEngine } from '@/src/hooks/useEngine';
+import { useChannelName } from '@/src/hooks/useLayerName';
+import { useSavePreset } from '@/src/hooks/useSavePreset';
+import { useServices } from '@/src/hooks/useServices';
+import { getThumbnailPath } from '@/src/libs/launcher/thumbnail-path';
+import { connectCues } from '@/src/store/cue-connection';
+import { connectLauncherSync } from '@/src/store/sync-connection';
+import { useChannelDragStore } from '@/src/store/useChannelDragStore';
+import { useLauncherStore } from '@/src/store/useLauncherStore';
 
 export function LauncherProvider({ children }: PropsWithChildren) {
+  const services = useServices();
+  const engine = useEngine();
+  const savePreset = useSavePreset();
+  const drop = useChannelDragStore(state => state.lastLauncherDrop);
+  const droppedName = useChannelName(drop?.channelId ?? '');
+  const saveDroppedChannel = useEffectEvent((channelId: string) =>
+    savePreset(channelId, droppedName),
+  );
+
+  useEffect(() => connectCues(engine, services.clock), [engine, services]);
+  useEffect(() => connectLauncherSync(services), [services]);
+
+  useEffect(() => {
+    if (drop) {
+      saveDroppedChannel(drop.channelId);
+    }
+  }, [drop]);
+
+  // A deletion can be undone until the app closes, so its thumbnail is removed at the next launch.
+  useEffect(() => {
+    const tombstones = Object.values(
+      useLauncherStore.getState().records,
+    ).filter(({ kind }) => kind === 'deleted');
+    Promise.allSettled(
+      tombstones.map(({ id }) =>
+        services.files.deleteFile(getThumbnailPath(id)),
+      ),
+    );
+  }, [services]);
+
   return children;
 }

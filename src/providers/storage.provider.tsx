@@ -5,6 +5,8 @@ import {
   useState,
   type PropsWithChildren,
 } from 'react';
+import { View } from 'react-native';
+import { EmptyState } from '@/src/components/ui/empty-state.component';
 import { useServices } from '@/src/hooks/useServices';
 import { selectInitialFormat } from '@/src/libs/output-format/output-format';
 import {
@@ -56,5 +58,16 @@ export function StorageProvider({ children }: PropsWithChildren) {
   if (documents) {
     return children;
   }
-  return hasFailed ? null : null;
+  return (
+    <View className="flex-1 bg-background">
+      {hasFailed && (
+        <EmptyState
+          icon="database-alert-outline"
+          title={t('storage:readFailedTitle')}
+          hint={t('storage:readFailedHint')}
+          action={{ label: t('storage:retry'), onPress: restoreStores }}
+        />
+      )}
+    </View>
+  );
 }

@@ -32,12 +32,12 @@ export function createServices(): Services {
   };
   return {
     ...core,
-    ...createDmxServices(core),
+    ...createDmxServices(),
     ...createLibraryServices(core),
     ...createMidiServices(core),
-    ...createNetworkServices(core),
+    ...createNetworkServices(),
     ...createOutputServices(core),
     ...createPlayableServices(core),
-    ...createSensorServices(core),
+    ...createSensorServices(),
   };
 }
