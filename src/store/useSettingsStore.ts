@@ -9,17 +9,22 @@ import {
   type Resolution,
 } from '@/src/types/settings.type';
 
+/** Why a requested 4K is not in use. */
+export type FallbackReason = 'noDisplay' | 'unsupportedOutput' | 'overBudget';
+
 interface SettingsState {
   /** What the performer asked for. */
   resolution: Resolution;
   /** What the engine renders. It is 1080p while a requested 4K is unavailable. */
   effectiveResolution: Resolution;
+  fallbackReason: FallbackReason | null;
   fps: FrameRate;
 }
 
 export const useSettingsStore = create<SettingsState>(() => ({
   resolution: '1080p',
   effectiveResolution: '1080p',
+  fallbackReason: null,
   fps: 30,
 }));
 
@@ -45,6 +50,8 @@ export const settingsPersistence = definePersistence(useSettingsStore, {
     return {
       resolution,
       effectiveResolution: resolution === '4k' ? '1080p' : resolution,
+      // Displays are reported after launch, so their absence is not yet worth a notice.
+      fallbackReason: resolution === '4k' ? ('noDisplay' as const) : null,
       fps: reader.readValue('fps', z.literal(FRAME_RATES)) ?? state.fps,
     };
   },

@@ -22,10 +22,15 @@ export interface Display {
   supports4k: boolean;
 }
 
+export interface IdentifiedDisplay extends Display {
+  /** Survives reconnection, so it keys the saved mapping. */
+  outputId: string;
+}
+
 export interface Output {
   listDisplays(): Display[];
   onDisplaysChange(listener: (displays: Display[]) => void): Unsubscribe;
-  /** Shows `EXTERNAL_OUTPUT_COMPONENT` full screen on this display and on no other. */
+  /** Shows `EXTERNAL_OUTPUT_COMPONENT` full screen on this display and on no other. Idempotent. */
   showOutput(systemId: string): void;
   hideOutput(): void;
 }
@@ -63,4 +68,9 @@ export interface KeepAwake {
   setKeepAwake(isEnabled: boolean): void;
 }
 
-export type OutputServices = object;
+export interface OutputServices {
+  fileEncoder: FileEncoder;
+  keepAwake: KeepAwake;
+  output: Output;
+  thermalMonitor: ThermalMonitor;
+}
