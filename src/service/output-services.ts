@@ -1,6 +1,14 @@
 import type { OutputServices } from '@/src/types/output.type';
-import type { CoreServices } from '@/src/types/services.type';
+import { createFileEncoder } from './file-encoder.service';
+import { createKeepAwake } from './keep-awake.service';
+import { createOutput } from './output.service';
+import { createThermalMonitor } from './thermal-monitor.service';
 
-export const createOutputServices: (
-  core: CoreServices,
-) => OutputServices = () => ({});
+export function createOutputServices(): OutputServices {
+  return {
+    fileEncoder: createFileEncoder(),
+    keepAwake: createKeepAwake(),
+    output: createOutput(),
+    thermalMonitor: createThermalMonitor(),
+  };
+}
