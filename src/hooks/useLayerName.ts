@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 import { getPlayableName } from '@/src/libs/playable/playable-name';
 import { useAssetStore } from '@/src/store/useAssetStore';
-import { findChannel, useChannelStore } from '@/src/store/useChannelStore';
 import type { ChannelSource, Layer } from '@/src/types/channel.type';
+import { useChannelValue } from './useChannelValue';
 
 function useSourceName(
   source: ChannelSource | undefined,
@@ -29,19 +29,16 @@ export function useLayerName(layer: Layer): string {
 
 /** Renders only when the name changes, not when a slider of the channel moves. */
 export function useChannelName(channelId: string): string {
-  const assetSource = useChannelStore(state => {
-    const source = findChannel(state, channelId)?.layer.source;
-    return source?.kind === 'asset' ? source : undefined;
-  });
-  const playableName = useChannelStore(state => {
-    const source = findChannel(state, channelId)?.layer.source;
-    return source?.kind === 'playable'
-      ? getPlayableName(source.playable)
-      : undefined;
-  });
-  const hasEffects = useChannelStore(state =>
-    Boolean(findChannel(state, channelId)?.layer.effects.length),
+  const assetSource = useChannelValue(channelId, ({ layer: { source } }) =>
+    source.kind === 'asset' ? source : undefined,
   );
-  const sourceName = useSourceName(assetSource, hasEffects);
+  const playableName = useChannelValue(channelId, ({ layer: { source } }) =>
+    source.kind === 'playable' ? getPlayableName(source.playable) : undefined,
+  );
+  const effectCount = useChannelValue(
+    channelId,
+    ({ layer }) => layer.effects.length,
+  );
+  const sourceName = useSourceName(assetSource, Boolean(effectCount));
   return playableName ?? sourceName;
 }

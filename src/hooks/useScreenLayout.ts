@@ -5,12 +5,16 @@ const MIN_TALL_HEIGHT = 700;
 
 export function useScreenLayout() {
   const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
   return {
     width,
     height,
-    isLandscape: width > height,
-    isTablet: Math.min(width, height) >= MIN_TABLET_SIDE,
+    isLandscape,
+    isTablet,
     /** A small phone, or any phone in landscape. */
     isShort: height < MIN_TALL_HEIGHT,
+    /** Excludes the bottom inset. */
+    tabBarHeight: isLandscape && !isTablet ? 44 : 52,
   };
 }

@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { StatusBar } from 'react-native';
+import Sortable from 'react-native-sortables';
 import { ErrorBoundary } from '@/src/components/ui/error-boundary.component';
 import { SheetHost } from '@/src/components/ui/sheet.component';
 import colors from '@/src/libs/theme/colors.json';
@@ -57,37 +58,40 @@ export function MainNavigator() {
     <NavigationContainer theme={THEME}>
       <StatusBar barStyle="light-content" />
       <SheetHost>
-        <Tab.Navigator
-          backBehavior="history"
-          screenOptions={{ headerShown: false }}
-          tabBar={props => <MainTabBar {...props} />}
-        >
-          <Tab.Group
-            screenLayout={({ children }) => (
-              <ErrorBoundary>{children}</ErrorBoundary>
-            )}
+        {/* Lets a lifted item leave its list and pass over the tab bar. */}
+        <Sortable.PortalProvider>
+          <Tab.Navigator
+            backBehavior="history"
+            screenOptions={{ headerShown: false }}
+            tabBar={props => <MainTabBar {...props} />}
           >
-            <Tab.Screen name="Performance" component={PerformancePage} />
-            <Tab.Screen name="Library" component={LibraryPage} />
-            <Tab.Screen name="Launcher" component={LauncherPage} />
-          </Tab.Group>
-          <Tab.Group
-            screenLayout={({ children }) => (
-              <SecondaryPageLayout>{children}</SecondaryPageLayout>
-            )}
-          >
-            <Tab.Screen name="Settings" component={SettingsPage} />
-            <Tab.Screen name="Output" component={OutputPage} />
-            <Tab.Screen name="Recordings" component={RecordingsPage} />
-            <Tab.Screen name="About" component={AboutPage} />
-            <Tab.Screen name="Midi" component={MidiPage} />
-            <Tab.Screen name="AutoBpm" component={AutoBpmPage} />
-            <Tab.Screen name="Network" component={NetworkPage} />
-            <Tab.Screen name="Dmx" component={DmxPage} />
-            <Tab.Screen name="Tip" component={TipPage} />
-            <Tab.Screen name="Slideshow" component={SlideshowPage} />
-          </Tab.Group>
-        </Tab.Navigator>
+            <Tab.Group
+              screenLayout={({ children }) => (
+                <ErrorBoundary>{children}</ErrorBoundary>
+              )}
+            >
+              <Tab.Screen name="Performance" component={PerformancePage} />
+              <Tab.Screen name="Library" component={LibraryPage} />
+              <Tab.Screen name="Launcher" component={LauncherPage} />
+            </Tab.Group>
+            <Tab.Group
+              screenLayout={({ children }) => (
+                <SecondaryPageLayout>{children}</SecondaryPageLayout>
+              )}
+            >
+              <Tab.Screen name="Settings" component={SettingsPage} />
+              <Tab.Screen name="Output" component={OutputPage} />
+              <Tab.Screen name="Recordings" component={RecordingsPage} />
+              <Tab.Screen name="About" component={AboutPage} />
+              <Tab.Screen name="Midi" component={MidiPage} />
+              <Tab.Screen name="AutoBpm" component={AutoBpmPage} />
+              <Tab.Screen name="Network" component={NetworkPage} />
+              <Tab.Screen name="Dmx" component={DmxPage} />
+              <Tab.Screen name="Tip" component={TipPage} />
+              <Tab.Screen name="Slideshow" component={SlideshowPage} />
+            </Tab.Group>
+          </Tab.Navigator>
+        </Sortable.PortalProvider>
       </SheetHost>
     </NavigationContainer>
   );

@@ -2,8 +2,8 @@ import { useEffect, type PropsWithChildren } from 'react';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast as ToastController } from 'toastify-react-native';
-import { useTabBarHeight } from '@/src/components/ui/tab-bar.component';
 import { Toast } from '@/src/components/ui/toast.component';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import { useNoticeStore, type Notice } from '@/src/store/useNoticeStore';
 
 const SHORT_DURATION_MS = 3000;
@@ -18,7 +18,7 @@ function getDurationMs({ tone, action }: Notice): number {
 function ToastHost() {
   const notice = useNoticeStore(state => state.notice);
   const insets = useSafeAreaInsets();
-  const tabBarHeight = useTabBarHeight();
+  const { tabBarHeight } = useScreenLayout();
 
   useEffect(() => {
     if (notice) {

@@ -5,6 +5,7 @@ import { Button } from '@/src/components/ui/button.component';
 import { EmptyState } from '@/src/components/ui/empty-state.component';
 import { useDocumentImport } from '@/src/hooks/useDocumentImport';
 import { useServices } from '@/src/hooks/useServices';
+import { isImportedFile } from '@/src/libs/library/import-document';
 import { registerAsset } from '@/src/store/library.actions';
 import { useAssetStore } from '@/src/store/useAssetStore';
 import { FileRow } from './file-row.component';
@@ -16,7 +17,7 @@ export function FilesTab() {
   const importedAssets = useAssetStore(
     useShallow(({ assets }) =>
       Object.values(assets)
-        .filter(({ origin }) => origin === 'files')
+        .filter(isImportedFile)
         .sort((first, second) => second.addedAt.localeCompare(first.addedAt)),
     ),
   );

@@ -5,6 +5,7 @@ import { Text, View } from 'react-native';
 import { EngineView } from '@/src/components/engine/engine-view.component';
 import { Button } from '@/src/components/ui/button.component';
 import { Icon } from '@/src/components/ui/icon.component';
+import { useChannelIndex } from '@/src/hooks/useChannelValue';
 import { useChannelName } from '@/src/hooks/useLayerName';
 import { selectChannel } from '@/src/store/channel.actions';
 import { useChannelStore } from '@/src/store/useChannelStore';
@@ -34,9 +35,7 @@ function ChannelTarget({ channelId }: { channelId: string }) {
   const { t } = useTranslation('library');
   const isFocused = useIsFocused();
   const name = useChannelName(channelId);
-  const channelIndex = useChannelStore(({ channels }) =>
-    channels.findIndex(({ id }) => id === channelId),
-  );
+  const channelIndex = useChannelIndex(channelId);
   return (
     <>
       <Target

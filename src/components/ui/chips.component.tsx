@@ -6,6 +6,8 @@ export interface ChipOption<Value> {
   label: string;
   accessibilityLabel?: string;
   isDisabled?: boolean;
+  /** Greys the chip. It still takes presses. */
+  isDimmed?: boolean;
 }
 
 interface ChipsProps<Value> {
@@ -39,7 +41,7 @@ export function Chips<Value extends string | number | null>({
             aria-checked={isSelected}
             disabled={option.isDisabled}
             onPress={() => onChange(option.value)}
-            className={`h-11 min-w-11 grow px-0.5 py-1 active:opacity-70 ${option.isDisabled ? 'opacity-40' : ''}`}
+            className={`h-11 min-w-11 grow px-0.5 py-1 active:opacity-70 ${option.isDisabled || option.isDimmed ? 'opacity-40' : ''}`}
           >
             <View
               className={`grow items-center justify-center rounded-lg px-[3px] ${isSelected ? 'bg-primary' : 'bg-surface-raised'}`}

@@ -15,12 +15,6 @@ const TAB_STATES: Record<TabState, { classes: string; color: ColorToken }> = {
   dropHover: { classes: 'bg-secondary', color: 'background' },
 };
 
-/** The height above the bottom inset. */
-export function useTabBarHeight(): number {
-  const { isLandscape, isTablet } = useScreenLayout();
-  return isLandscape && !isTablet ? 44 : 52;
-}
-
 interface TabButtonProps {
   icon: IconName;
   label: string;
@@ -36,9 +30,9 @@ export function TabButton({
   onPress,
   ref,
 }: TabButtonProps) {
-  const { isLandscape, isTablet } = useScreenLayout();
+  const { isLandscape, isTablet, tabBarHeight } = useScreenLayout();
   const insets = useSafeAreaInsets();
-  const height = useTabBarHeight() + insets.bottom;
+  const height = tabBarHeight + insets.bottom;
   const { classes, color } = TAB_STATES[state];
   const directionClasses = isLandscape || isTablet ? 'flex-row gap-2' : '';
   return (

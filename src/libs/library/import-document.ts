@@ -18,6 +18,14 @@ type ImportResult =
   | { isImported: true; media: MediaDescription }
   | { isImported: false; cause: ImportFailureCause };
 
+/** False for photos, and for recordings, whose files belong to the Recordings page. */
+export function isImportedFile({
+  origin,
+  sourceRef,
+}: MediaDescription): boolean {
+  return origin === 'files' && sourceRef.startsWith(`${MEDIA_DIRECTORY}/`);
+}
+
 /** Copies `document` into app storage and identifies it by its content. A failure leaves no copy. */
 export async function importDocument(
   { documentPicker, files, mediaDecoder }: ImportServices,
