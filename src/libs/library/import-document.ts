@@ -1,16 +1,21 @@
 import { createId } from '@/src/libs/identifier/create-id';
-import type { PickedDocument } from '@/src/types/library.type';
-import { MediaError, type MediaErrorCode } from '@/src/types/media.type';
-import type { Services } from '@/src/types/services.type';
+import type { DocumentPicker, PickedDocument } from '@/src/types/library.type';
+import {
+  MediaError,
+  type MediaDecoder,
+  type MediaErrorCode,
+} from '@/src/types/media.type';
+import type { FileStorage } from '@/src/types/platform.type';
 import { splitFileName } from './file-name';
 import type { MediaDescription } from './media-description';
 
 const MEDIA_DIRECTORY = 'media';
 
-export type ImportServices = Pick<
-  Services,
-  'documentPicker' | 'files' | 'mediaDecoder'
->;
+interface ImportServices {
+  documentPicker: Pick<DocumentPicker, 'copyDocument'>;
+  files: Pick<FileStorage, 'createDirectory' | 'deleteFile' | 'getUri'>;
+  mediaDecoder: Pick<MediaDecoder, 'probeMedia'>;
+}
 
 export type ImportFailureCause = MediaErrorCode | 'copyFailed';
 

@@ -1,0 +1,57 @@
+import type { Page } from '@playwright/test';
+
+interface Fiber {
+  type: { name?: string } | string | null;
+  flags: number;
+  child: Fiber | null;
+  sibling: Fiber | null;
+  alternate: Fiber | null;
+}
+
+declare global {
+  interface Window {
+    renderedRootNames: string[];
+  }
+}
+
+/**
+ * Logs the outermost component of each subtree that React renders, through the
+ * hook that React's developer tools use. Call it before `launchApp`.
+ */
+export async function installRenderLog(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    const PERFORMED_WORK_FLAG = 1;
+    window.renderedRootNames = [];
+
+    function visitChildren(parent: Fiber) {
+      if (parent.child === parent.alternate?.child) {
+        return;
+      }
+      for (let fiber = parent.child; fiber; fiber = fiber.sibling) {
+        if (fiber.flags & PERFORMED_WORK_FLAG) {
+          const { type } = fiber;
+          const name = typeof type === 'string' ? type : type?.name;
+          window.renderedRootNames.push(name ?? 'anonymous');
+        } else {
+          visitChildren(fiber);
+        }
+      }
+    }
+
+    Object.assign(window, {
+      __REACT_DEVTOOLS_GLOBAL_HOOK__: {
+        renderers: new Map(),
+        supportsFiber: true,
+        inject: () => 1,
+        onCommitFiberRoot: (_id: number, root: { current: Fiber }) =>
+          visitChildren(root.current),
+        onCommitFiberUnmount: () => {},
+      },
+    });
+  });
+}
+
+/** Returns the distinct names that were logged since the last call. */
+export function drainRenderLog(page: Page): Promise<string[]> {
+  return page.evaluate(() => [...new Set(window.renderedRootNames.splice(0))]);
+}
