@@ -69,3 +69,7 @@ it.each([
 ] as const)('formats %p as %s: %s', (value, unit, expectedText) => {
   expect(formatSliderValue(value, unit)).toBe(expectedText);
 });
+
+it('uses the step count of a spec that has one', () => {
+  expect(convertStepToValue(1, { ...opacity, stepCount: 4 })).toBe(0.25);
+});

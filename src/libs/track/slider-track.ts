@@ -34,7 +34,11 @@ export function countSteps({
   max,
   unit,
   isLogarithmic,
+  stepCount,
 }: SliderSpec): number {
+  if (stepCount !== undefined) {
+    return stepCount;
+  }
   const hasWholeSteps = unit === 'integer' || unit === 'degrees';
   return hasWholeSteps && !isLogarithmic
     ? Math.min(Math.round(max - min), MAX_STEP_COUNT)
