@@ -1,0 +1,77 @@
+import { EventEmitter } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
+import { createFakeClock } from '@/dev/fakes/core/fake-clock';
+import { CLOSE_DELAY_MS, createUdp } from './udp';
+
+const DESTINATION = { address: '192.0.2.1', port: 6454 };
+
+function createSetup() {
+  const clock = createFakeClock();
+  const createDatagramSocket = () =>
+    Object.assign(new EventEmitter(), {
+      bind: jest.fn(),
+      setBroadcast: jest.fn(),
+      send: jest.fn(),
+      close: jest.fn(),
+    });
+
+  const pendingSockets: ReturnType<typeof createDatagramSocket>[] = [];
+  const udp = createUdp(() => pendingSockets.pop()!, clock.setTimeout);
+
+  async function openSocket(bindEvent?: 'listening' | 'error') {
+    const native = createDatagramSocket();
+    pendingSockets.push(native);
+    const onBind = jest.fn();
+    const socket = udp.openSocket({
+      port: 6454,
+      allowsBroadcast: true,
+      onBind,
+      onDatagram: jest.fn(),
+    });
+    await setImmediate();
+    if (bindEvent) {
+      native.emit(bindEvent);
+      await setImmediate();
+    }
+    return { native, socket, onBind };
+  }
+  return { clock, openSocket };
+}
+
+it('drops a datagram that is sent before the socket is bound', async () => {
+  const { native, socket } = await createSetup().openSocket();
+
+  socket.sendDatagram(Uint8Array.of(1), DESTINATION);
+
+  expect(native.send).not.toHaveBeenCalled();
+});
+
+it('reports a failed bind', async () => {
+  const { onBind } = await createSetup().openSocket('error');
+
+  expect(onBind.mock.calls).toEqual([[false]]);
+});
+
+it('still sends after the socket refuses broadcast', async () => {
+  const { native, socket } = await createSetup().openSocket('listening');
+
+  native.emit('error', new Error('setBroadcast failed'));
+  socket.sendDatagram(Uint8Array.of(1), DESTINATION);
+
+  expect(native.send).toHaveBeenCalledTimes(1);
+});
+
+it('binds a port again only after its previous socket has closed', async () => {
+  const { clock, openSocket } = createSetup();
+  const first = await openSocket('listening');
+  first.socket.close();
+  const second = await openSocket();
+  clock.advanceTime(CLOSE_DELAY_MS);
+  await setImmediate();
+  expect(second.native.bind).not.toHaveBeenCalled();
+
+  first.native.emit('close');
+  await setImmediate();
+
+  expect(second.native.bind).toHaveBeenCalledWith(6454);
+});
