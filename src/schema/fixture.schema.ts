@@ -8,6 +8,7 @@ import {
   MAX_SEGMENT_COUNT,
   MAX_UNIVERSE_COUNT,
 } from '@/src/libs/dmx/fixture';
+import { parseDigits } from '@/src/libs/text/parse-digits';
 import {
   COLOR_SOURCES,
   FIXTURE_LAYOUTS,
@@ -83,11 +84,6 @@ export const fixtureSchema: z.ZodType<Fixture> = z
     sliders: z.record(z.enum(FIXTURE_SLIDER_NAMES), sliderSchema),
   })
   .superRefine(checkChannelRange);
-
-/** Text other than digits becomes NaN, which every range refuses. */
-export function parseDigits(text: string): number {
-  return /^\d+$/.test(text.trim()) ? Number(text) : NaN;
-}
 
 const digitsSchema = z.string().transform(parseDigits);
 

@@ -26,10 +26,10 @@ export function createFakeUdpNetwork(): FakeUdpNetwork {
     createHost: address => ({
       openSocket(options) {
         const socket = { ...options, address };
-        const isPortFree = findSockets(socket).length === 0;
         let isClosed = false;
         Promise.resolve().then(() => {
           if (!isClosed) {
+            const isPortFree = findSockets(socket).length === 0;
             if (isPortFree) {
               sockets.add(socket);
             }

@@ -12,6 +12,7 @@ import type { SliderSpec } from '@/src/types/slider.type';
 export const MAX_FIXTURE_COUNT = 200;
 export const MAX_UNIVERSE_COUNT = 16;
 export const MAX_SEGMENT_COUNT = 170;
+export const DEFAULT_BAR_SEGMENT_COUNT = 8;
 
 export const LAYOUT_CHANNELS: Record<
   FixtureLayout,

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ZodNumber } from 'zod';
+import { TextField } from '@/src/components/ui/text-field.component';
+import { parseDigits } from '@/src/libs/text/parse-digits';
+
+interface MidiNumberFieldProps {
+  label: string;
+  schema: ZodNumber;
+  value: number;
+  /** Called only with values that `schema` accepts. */
+  onChange: (value: number) => void;
+}
+
+export function MidiNumberField({
+  label,
+  schema,
+  value,
+  onChange,
+}: MidiNumberFieldProps) {
+  const { t } = useTranslation('midi');
+  const [draft, setDraft] = useState<{ text: string; value: number }>();
+  // A value from elsewhere, such as Learn, replaces the typed text.
+  const text = draft?.value === value ? draft.text : String(value);
+  const result = schema.safeParse(parseDigits(text));
+  const range = { min: schema.minValue, max: schema.maxValue };
+
+  function changeText(nextText: string) {
+    const nextValue = schema.safeParse(parseDigits(nextText)).data ?? value;
+    setDraft({ text: nextText, value: nextValue });
+    onChange(nextValue);
+  }
+
+  return (
+    <TextField
+      label={label}
+      value={text}
+      error={result.success ? undefined : t('learn.range', range)}
+      inputMode="numeric"
+      returnKeyType="done"
+      maxLength={3}
+      selectTextOnFocus
+      onChangeText={changeText}
+      onBlur={() => setDraft(undefined)}
+      className="flex-1"
+    />
+  );
+}
