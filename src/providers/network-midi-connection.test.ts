@@ -60,7 +60,8 @@ async function createSetup(busyPorts: number[] = []) {
     const peer = createFakeMidiPeer(network, identity);
     await setImmediate();
     peer.connect();
-    const getLastAnswer = () => parseSessionPacket(peer.receivedPackets.at(-1)!);
+    const getLastAnswer = () =>
+      parseSessionPacket(peer.receivedPackets.at(-1)!);
     return { ...peer, getLastAnswer };
   }
 

@@ -37,9 +37,12 @@ it('refuses a fixture that runs past address 512, with the reason', () => {
   ]);
 });
 
-it.each(['32768', '-1', '1.5', '1e2', ''])('refuses universe "%s"', universe => {
-  expect(listErrors({ universe })).toEqual(['universe: Enter 0 to 32767.']);
-});
+it.each(['32768', '-1', '1.5', '1e2', ''])(
+  'refuses universe "%s"',
+  universe => {
+    expect(listErrors({ universe })).toEqual(['universe: Enter 0 to 32767.']);
+  },
+);
 
 it('refuses start address 0', () => {
   expect(listErrors({ startAddress: '0' })).toEqual([
@@ -70,5 +73,7 @@ it('refuses one universe more than the limit', () => {
 it('restores a stored fixture unchanged', () => {
   const fixture = createTestFixture();
 
-  expect(fixtureSchema.parse(JSON.parse(JSON.stringify(fixture)))).toEqual(fixture);
+  expect(fixtureSchema.parse(JSON.parse(JSON.stringify(fixture)))).toEqual(
+    fixture,
+  );
 });

@@ -4,7 +4,9 @@ import { encodeUtf8, MAX_NAME_BYTES, readName, truncateText } from './bytes';
 it('encodes any text as TextEncoder does', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'binary' }), text => {
-      expect([...encodeUtf8(text)]).toEqual([...new TextEncoder().encode(text)]);
+      expect([...encodeUtf8(text)]).toEqual([
+        ...new TextEncoder().encode(text),
+      ]);
     }),
   );
 });

@@ -11,11 +11,15 @@ describe('findOverlaps', () => {
   });
 
   it('accepts a fixture that starts at the next address', () => {
-    expect(findOverlaps(createTestFixture({ startAddress: 4 }), [first])).toEqual([]);
+    expect(
+      findOverlaps(createTestFixture({ startAddress: 4 }), [first]),
+    ).toEqual([]);
   });
 
   it('accepts the same addresses in another universe', () => {
-    expect(findOverlaps(createTestFixture({ universe: 1 }), [first])).toEqual([]);
+    expect(findOverlaps(createTestFixture({ universe: 1 }), [first])).toEqual(
+      [],
+    );
   });
 });
 

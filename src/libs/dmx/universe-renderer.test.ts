@@ -54,7 +54,11 @@ describe('a bar', () => {
 
   it('can follow the right edge from top to bottom', () => {
     const bar = createTestFixture(BAR);
-    bar.sampleLine = { orientation: 'vertical', position: 1, isReversed: false };
+    bar.sampleLine = {
+      orientation: 'vertical',
+      position: 1,
+      isReversed: false,
+    };
     const sample = createSample((x, y) => (x > 0.95 && y < 0.5 ? RED : BLUE));
 
     expect(renderChannels(bar, sample)).toEqual([...RED, ...BLUE]);
@@ -131,7 +135,10 @@ describe('the master level', () => {
 
   it('does not dim a sampled color a second time', () => {
     expect(
-      renderChannels(createTestFixture(), { ...AMBER_SAMPLE, masterLevel: 0.2 }),
+      renderChannels(createTestFixture(), {
+        ...AMBER_SAMPLE,
+        masterLevel: 0.2,
+      }),
     ).toEqual([200, 100, 40]);
   });
 
