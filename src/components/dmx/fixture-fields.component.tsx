@@ -63,8 +63,10 @@ export function FixtureFields({ form }: { form: FixtureForm }) {
 
   /** Revalidates every field, because one field's error can depend on the others. */
   function changeValues(changes: Partial<FixtureFormValues>) {
-    for (const name of Object.keys(changes) as (keyof FixtureFormValues)[]) {
-      form.setValue(name, changes[name], { shouldDirty: true });
+    for (const [name, value] of Object.entries(changes)) {
+      form.setValue(name as keyof FixtureFormValues, value, {
+        shouldDirty: true,
+      });
     }
     if (form.formState.isSubmitted) {
       form.trigger();

@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '@/src/components/ui/section-header.component';
+import { useLauncherItems } from '@/src/hooks/useLauncherItems';
 import { getEffectName } from '@/src/libs/effect/effect-names';
 import { buildActionKey } from '@/src/libs/midi/note-action';
 import { useChannelStore } from '@/src/store/useChannelStore';
@@ -18,6 +19,7 @@ export function NoteBindingList() {
   const { t } = useTranslation('midi');
   const midiState = useMidiStore();
   const channels = useChannelStore(state => state.channels);
+  const launcherItems = useLauncherItems();
 
   const channelRows = channels.flatMap(
     ({ id, layer }, channelIndex): NoteRow[] => {
@@ -39,6 +41,11 @@ export function NoteBindingList() {
       ];
     },
   );
+  const launcherRows = launcherItems.map(({ id, name }): NoteRow => ({
+    action: { kind: 'loadLauncherItem', itemId: id },
+    icon: 'view-grid-outline',
+    title: t('bindings.loadLauncherItem', { name }),
+  }));
   const rows: NoteRow[] = [
     {
       action: { kind: 'tapTempo' },
@@ -50,7 +57,7 @@ export function NoteBindingList() {
       icon: 'eye-off-outline',
       title: t('bindings.blackout'),
     },
-    ...channelRows.filter(({ action }) =>
+    ...[...channelRows, ...launcherRows].filter(({ action }) =>
       findBindingByAction(midiState, action),
     ),
   ];
