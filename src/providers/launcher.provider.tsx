@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
 import { useEngine } from '@/src/hooks/useEngine';
+import { useLauncherItems } from '@/src/hooks/useLauncherItems';
 import { useChannelName } from '@/src/hooks/useLayerName';
 import { useSavePreset } from '@/src/hooks/useSavePreset';
 import { useServices } from '@/src/hooks/useServices';
@@ -13,6 +14,7 @@ export function LauncherProvider({ children }: PropsWithChildren) {
   const services = useServices();
   const engine = useEngine();
   const savePreset = useSavePreset();
+  const items = useLauncherItems();
   const drop = useChannelDragStore(state => state.lastLauncherDrop);
   const droppedName = useChannelName(drop?.channelId ?? '');
   const saveDroppedChannel = useEffectEvent((channelId: string) =>
@@ -21,6 +23,14 @@ export function LauncherProvider({ children }: PropsWithChildren) {
 
   useEffect(() => connectCues(engine, services.clock), [engine, services]);
   useEffect(() => connectLauncherSync(services), [services]);
+
+  useEffect(() => {
+    engine.prepareLayers(
+      items.flatMap(item =>
+        item.kind === 'channelPreset' ? [item.payload.layer] : [],
+      ),
+    );
+  }, [engine, items]);
 
   useEffect(() => {
     if (drop) {
