@@ -6,7 +6,12 @@
     <title>Beamdeck</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="/preview/tailwind.css" />
+    <link rel="stylesheet" href="/preview/inter/index.css" />
     <style>
+      /* Close to the phones' system fonts, and the same on every computer. */
+      #app * {
+        font-family: 'Inter Variable', sans-serif;
+      }
       @font-face {
         font-family: MaterialDesignIcons;
         src: url('/assets/node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');

@@ -10,6 +10,10 @@ const CANVASKIT_DIRECTORY = path.dirname(
   require.resolve('canvaskit-wasm/bin/full/canvaskit.js'),
 );
 
+const FONT_DIRECTORY = path.dirname(
+  require.resolve('@fontsource-variable/inter'),
+);
+
 async function compileStylesheet() {
   const inputPath = path.join(PROJECT_DIRECTORY, 'global.css');
   const result = await postcss([tailwind()]).process(readFileSync(inputPath), {
@@ -38,6 +42,7 @@ function addPreviewRoutes(metroMiddleware) {
     '/preview/media',
     express.static(path.join(PROJECT_DIRECTORY, 'dev/media')),
   );
+  app.use('/preview/inter', express.static(FONT_DIRECTORY));
   app.use(metroMiddleware);
   console.log(`Browser preview: http://localhost:${getServerPort()}/preview`);
   return app;

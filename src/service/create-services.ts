@@ -36,7 +36,7 @@ export function createServices(): Services {
     ...createLibraryServices(core),
     ...createMidiServices(core),
     ...createNetworkServices(),
-    ...createOutputServices(core),
+    ...createOutputServices(),
     ...createPlayableServices(core),
     ...createSensorServices(),
   };

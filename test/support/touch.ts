@@ -71,6 +71,8 @@ export async function dragTouch(
 ): Promise<void> {
   const touch = await startTouch(page, from);
   await touch.moveTo(to);
+  // A release in motion starts a fling, and Chromium spends the next tap on stopping it.
+  await touch.moveTo(to);
   await touch.endTouch();
 }
 
