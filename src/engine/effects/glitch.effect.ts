@@ -19,7 +19,7 @@ export const glitchEffect: EffectDefinition = {
     kind: 'shader',
     sksl: `
       half4 main(float2 uv) {
-        float stepIndex = floor(speedPhase * 64.0);
+        float stepIndex = floor(fract(speedPhase) * 64.0);
         float row = floor(uv.y * rows);
         float column = floor(uv.x * 3.0 + hashCell(float2(row, stepIndex + 71.0)) * 3.0);
         float2 block = float2(row + column * 61.0, stepIndex);
