@@ -78,11 +78,12 @@ async function startDecoding(
   const joinUnits = decoder.usesStartCodes
     ? joinWithStartCodes
     : joinWithLengths;
-  await decoder.start(
-    Uint8Array.from(sps).buffer,
-    Uint8Array.from(pps).buffer,
-    message => onError(new Error(message)),
-  );
+  try {
+    await decoder.start(Uint8Array.from(sps).buffer, Uint8Array.from(pps).buffer, message => onError(new Error(message)));
+  } catch (error) {
+    decoder.close();
+    throw error;
+  }
 
   return {
     createFrameSource: () => {
