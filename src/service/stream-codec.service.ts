@@ -79,7 +79,11 @@ async function startDecoding(
     ? joinWithStartCodes
     : joinWithLengths;
   try {
-    await decoder.start(Uint8Array.from(sps).buffer, Uint8Array.from(pps).buffer, message => onError(new Error(message)));
+    await decoder.start(
+      Uint8Array.from(sps).buffer,
+      Uint8Array.from(pps).buffer,
+      message => onError(new Error(message)),
+    );
   } catch (error) {
     decoder.close();
     throw error;

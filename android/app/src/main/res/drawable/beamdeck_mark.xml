@@ -13,19 +13,12 @@
         android:fillColor="#42A59F"
         android:pathData="M32,73L50,61L79,64z" />
     <path
-        android:fillAlpha="1"
         android:fillColor="#42A59F"
         android:pathData="M45,41L76,33L79,64L50,61z" />
     <path
-        android:fillAlpha="1"
-        android:fillColor="#51BEA1"
-        android:pathData="M45,41L76,33L50,61z" />
-    <path
-        android:fillAlpha="1"
         android:fillColor="#A3F7B5"
         android:pathData="M42.7,41a2.3,2.3 0 1,0 4.6,0a2.3,2.3 0 1,0 -4.6,0zM73.7,33a2.3,2.3 0 1,0 4.6,0a2.3,2.3 0 1,0 -4.6,0zM76.7,64a2.3,2.3 0 1,0 4.6,0a2.3,2.3 0 1,0 -4.6,0zM47.7,61a2.3,2.3 0 1,0 4.6,0a2.3,2.3 0 1,0 -4.6,0z" />
     <path
-        android:fillAlpha="1"
         android:fillColor="#FFFFFF"
         android:pathData="M28.4,73a3.6,3.6 0 1,0 7.2,0a3.6,3.6 0 1,0 -7.2,0z" />
 </vector>
