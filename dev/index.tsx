@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '@/App';
+import { blockClickAfterLongPress } from './long-press';
 import { ControlPanel } from './control-panel.component';
 import { createFakes, type PreviewControls } from './fakes/create-fakes';
 import { findControlPanelElement } from './preview-elements';
@@ -9,6 +10,8 @@ declare global {
     preview: PreviewControls;
   }
 }
+
+blockClickAfterLongPress();
 
 const { services, controls, panelSections } = createFakes();
 window.preview = controls;

@@ -2,7 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 import type { Point } from '@/src/types/common.type';
 
 /** Gesture recognizers use the browser's timers, not the fake clock. */
-const LONG_PRESS_MS = 700;
+const HOLD_STEP_MS = 180;
+const HOLD_STEP_COUNT = 4;
 const DRAG_STEP_COUNT = 12;
 
 /** `x` and `y` are fractions of the element's size. */
@@ -28,11 +29,15 @@ export async function startTouch(page: Page, startPoint: Point) {
     touchPoints: [point],
   });
   return {
-    holdStill: () =>
-      page.evaluate(
-        durationMs => new Promise(resolve => setTimeout(resolve, durationMs)),
-        LONG_PRESS_MS,
-      ),
+    /** In steps, so that it cannot overtake React Native's chained timers on a busy page. */
+    async holdStill() {
+      for (let stepIndex = 0; stepIndex < HOLD_STEP_COUNT; stepIndex++) {
+        await page.evaluate(
+          durationMs => new Promise(resolve => setTimeout(resolve, durationMs)),
+          HOLD_STEP_MS,
+        );
+      }
+    },
     async moveTo(target: Point) {
       const origin = point;
       for (let stepIndex = 1; stepIndex <= DRAG_STEP_COUNT; stepIndex++) {
