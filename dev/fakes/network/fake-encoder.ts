@@ -7,7 +7,8 @@ import type {
 } from '@/src/types/stream-codec.type';
 
 export const FAKE_PARAMETER_SETS: ParameterSets = {
-  sps: Uint8Array.of(0x67, 0x42, 0x00, 0x28),
+  // Baseline profile, 160x90.
+  sps: Uint8Array.of(0x67, 0x42, 0xc0, 0x0b, 0xda, 0x0a, 0x37, 0xe4, 0xc0),
   pps: Uint8Array.of(0x68, 0xce),
 };
 

@@ -120,3 +120,17 @@ it('refuses a stream that is not FLV', () => {
     'FLV signature',
   );
 });
+
+it('refuses parameter sets that announce an oversized picture', () => {
+  const sps8192x4320 = Buffer.from(
+    '6742c03cda0020000876c044000003000400000300c83c2010a8',
+    'hex',
+  );
+
+  const bytes = Buffer.concat([
+    encodeFileHeader(),
+    encodeSequenceHeader({ ...FAKE_PARAMETER_SETS, sps: sps8192x4320 }, 0),
+  ]);
+
+  expect(() => readStream(bytes)).toThrow('got 8192x4320');
+});

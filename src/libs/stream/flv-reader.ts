@@ -1,4 +1,5 @@
 import type { AccessUnit, ParameterSets } from '@/src/types/stream-codec.type';
+import { parseCodedSize } from './coded-size';
 import {
   AVC_CODEC_ID,
   FILE_HEADER_BYTES,
@@ -11,7 +12,11 @@ import {
   TAG_TYPE,
   VIDEO_HEADER_BYTES,
 } from './flv-format';
-import { MAX_TAG_BYTES, ProtocolError } from './stream-protocol';
+import {
+  MAX_PICTURE_SIDE_PX,
+  MAX_TAG_BYTES,
+  ProtocolError,
+} from './stream-protocol';
 
 export interface VideoListener {
   onParameterSets(parameterSets: ParameterSets): void;
@@ -54,6 +59,12 @@ function parseParameterSets(record: Uint8Array): ParameterSets {
     );
   }
   const sps = readNalUnit(record, SPS_LENGTH_OFFSET, 2);
+  const { width, height } = parseCodedSize(sps);
+  if (Math.max(width, height) > MAX_PICTURE_SIDE_PX) {
+    throw new ProtocolError(
+      `picture sides must be at most ${MAX_PICTURE_SIDE_PX}, got ${width}x${height}`,
+    );
+  }
   const ppsCountOffset = SPS_LENGTH_OFFSET + 2 + sps.length;
   return { sps, pps: readNalUnit(record, ppsCountOffset + 1, 2) };
 }

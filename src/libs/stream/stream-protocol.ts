@@ -10,6 +10,7 @@ export const STREAM_PATH = '/live.flv';
 
 export const MAX_HEAD_BYTES = 4096;
 export const MAX_TAG_BYTES = 4 * 1024 * 1024;
+export const MAX_PICTURE_SIDE_PX = 4096;
 export const MAX_VIEWER_COUNT = 8;
 /** A viewer with more unsent bytes than this skips to a later keyframe. */
 export const MAX_BACKLOG_BYTES = 512 * 1024;
