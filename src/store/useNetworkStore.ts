@@ -5,21 +5,15 @@ import { definePersistence } from '@/src/libs/storage/persistence';
 import { ACCESS_CODE_PATTERN } from '@/src/libs/stream/access-code';
 import { isValidPeerId } from '@/src/libs/stream/peer-identity';
 import { getSenderKey } from '@/src/libs/stream/peer-record';
+import type { NetworkInputState } from '@/src/libs/stream/peer-status';
 import type { Unsubscribe } from '@/src/types/common.type';
 import type { NdiStatus } from '@/src/types/ndi.type';
 import type { PlayableConfigs } from '@/src/types/playable.type';
-import type { SourceStatus } from '@/src/types/source.type';
 import type { Peer, SenderStatus, Viewer } from '@/src/types/stream.type';
 
 export const MAX_REMEMBERED_CODE_COUNT = 64;
 
-type SenderConfig = PlayableConfigs['network'];
-type SenderLocator = Omit<SenderConfig, 'name'>;
-
-export interface NetworkInputState {
-  config: SenderConfig;
-  state: SourceStatus['state'];
-}
+type SenderLocator = Omit<PlayableConfigs['network'], 'name'>;
 
 export interface NetworkState {
   isSenderEnabled: boolean;

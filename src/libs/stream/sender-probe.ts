@@ -1,10 +1,6 @@
 import type { SenderIdentity } from '@/src/types/stream.type';
 import type { TcpEndpoint } from '@/src/types/tcp.type';
-import {
-  HTTP_STATUS,
-  type StreamRequest,
-  type StreamResponse,
-} from './handshake';
+import { HTTP_STATUS, type StreamResponse } from './handshake';
 import { sendStreamRequest, type StreamTransport } from './stream-request';
 
 export type ProbeOutcome =
@@ -33,13 +29,19 @@ function interpretResponse(response: StreamResponse | null): ProbeResult {
 export function probeSender(
   transport: StreamTransport,
   endpoint: TcpEndpoint,
-  request: Pick<StreamRequest, 'accessCode' | 'expectedPeerId'>,
+  accessCode: string,
 ): Promise<ProbeResult> {
   return new Promise(resolve => {
     sendStreamRequest(
       transport,
       endpoint,
-      { ...request, method: 'HEAD', viewerKind: 'beamdeck', viewerName: '' },
+      {
+        accessCode,
+        expectedPeerId: null,
+        method: 'HEAD',
+        viewerKind: 'beamdeck',
+        viewerName: '',
+      },
       {
         onParameterSets() {},
         onAccessUnit() {},

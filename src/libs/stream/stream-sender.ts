@@ -18,7 +18,7 @@ export interface AccessPolicy {
 }
 
 export interface StreamSenderOptions extends BroadcasterOptions {
-  tcp: Tcp;
+  tcp: Pick<Tcp, 'listen'>;
   port: number;
   identity: SenderIdentity;
   policy: AccessPolicy;
