@@ -1,0 +1,68 @@
+import { FAKE_PEER } from '@/dev/fakes/network/fake-peer-profile';
+import { advanceTime, launchApp, test } from '../support/app';
+import { expectMasterColor } from '../support/master-preview';
+import { openSettingsPage } from '../support/navigation';
+import {
+  createNetworkShow,
+  openNetworkInputForm,
+  OWN_ACCESS_CODE,
+  submitAccessCode,
+  tapSwitch,
+} from '../support/network';
+import { captureScreen } from '../support/screenshots';
+
+test('Network page', async ({ page }) => {
+  await launchApp(page, createNetworkShow(FAKE_PEER.accessCode));
+  await openSettingsPage(page, 'Network');
+  await captureScreen(page, 'network-off');
+
+  await tapSwitch(page, 'H.264 sender');
+  await tapSwitch(page, 'Syphon helper');
+  await tapSwitch(page, 'NDI');
+  await advanceTime(page, 0);
+  await page.evaluate(accessCode => {
+    window.preview.network.connectViewer('beamdeck', accessCode);
+    window.preview.network.connectViewer('syphonHelper', accessCode);
+    window.preview.network.ndi.setReceiverCount(1);
+  }, OWN_ACCESS_CODE);
+  await advanceTime(page, 2000, 200);
+  await captureScreen(page, 'network-sending');
+
+  await page.getByRole('button', { name: 'New code' }).tap();
+  await captureScreen(page, 'network-new-code');
+});
+
+test('Network page without access, a network or NDI', async ({ page }) => {
+  await launchApp(page, { device: { hasNdiSdk: false } });
+  await page.evaluate(() => {
+    window.preview.midi.setLocalNetworkAccess('denied');
+    window.preview.network.setIsOnline(false);
+  });
+  await openSettingsPage(page, 'Network');
+  await tapSwitch(page, 'H.264 sender');
+  await captureScreen(page, 'network-denied');
+});
+
+test('Network Input', async ({ page }) => {
+  await launchApp(page);
+  await openNetworkInputForm(page);
+  await captureScreen(page, 'network-form');
+
+  await page.getByRole('radio', { name: FAKE_PEER.name }).tap();
+  await submitAccessCode(page, '00000000');
+  await page.getByText(/isn't this sender's code/).waitFor();
+  await captureScreen(page, 'network-form-wrong-code');
+
+  await page.evaluate(() => window.preview.network.peer.turnOff());
+  await submitAccessCode(page, FAKE_PEER.accessCode);
+  await page.getByText('No answer from this address').waitFor();
+  await captureScreen(page, 'network-form-unreachable');
+
+  await page.getByRole('button', { name: 'Use it anyway' }).tap();
+  await page.getByText('Reconnecting').first().waitFor();
+  await captureScreen(page, 'network-reconnecting');
+
+  await page.evaluate(() => window.preview.network.peer.turnOn());
+  await expectMasterColor(page, FAKE_PEER.centerColor);
+  await captureScreen(page, 'network-receiving');
+});
