@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { TabBar, TabButton } from '@/src/components/ui/tab-bar.component';
 import {
   setLauncherTabFrame,
@@ -35,13 +35,25 @@ function LauncherTabButton({ isActive, onPress }: LauncherTabButtonProps) {
   const restingState = isActive ? 'active' : 'idle';
   const dragState = isHovered ? 'dropHover' : 'dropTarget';
   return (
-    <TabButton
-      ref={buttonRef}
-      icon={isDragging ? 'view-grid-plus' : 'view-grid'}
-      label={t('tabs.launcher')}
-      state={isDragging ? dragState : restingState}
-      onPress={onPress}
-    />
+    <>
+      <TabButton
+        ref={buttonRef}
+        icon={isDragging ? 'view-grid-plus' : 'view-grid'}
+        label={t('tabs.launcher')}
+        state={isDragging ? dragState : restingState}
+        onPress={onPress}
+      />
+      {isDragging && (
+        <View
+          pointerEvents="none"
+          className="absolute bottom-full right-2 mb-5 rounded-full bg-secondary px-3 py-1.5"
+        >
+          <Text className="text-[13px] font-semibold text-background">
+            {t(isHovered ? 'tabs.releaseHint' : 'tabs.dropHint')}
+          </Text>
+        </View>
+      )}
+    </>
   );
 }
 

@@ -43,7 +43,11 @@ export function PerformancePage() {
           marginBottom: STAGE_GAP,
         }}
       >
-        <ChannelStrip tileSize={tileSize} isLive={isFocused} />
+        <ChannelStrip
+          width={stageWidth}
+          tileSize={tileSize}
+          isLive={isFocused}
+        />
         <MasterPreview size={previewSize} isLive={isFocused} />
         <TransportRow />
         {isTablet && <LauncherStrip />}

@@ -5,6 +5,7 @@ import ToastManager, { Toast as ToastController } from 'toastify-react-native';
 import { Toast } from '@/src/components/ui/toast.component';
 import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import { useNoticeStore, type Notice } from '@/src/store/useNoticeStore';
+import { useSheetStore } from '@/src/store/useSheetStore';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
@@ -17,6 +18,7 @@ function getDurationMs({ tone, action }: Notice): number {
 
 function ToastHost() {
   const notice = useNoticeStore(state => state.notice);
+  const dock = useSheetStore(state => state.dock);
   const insets = useSafeAreaInsets();
   const { tabBarHeight } = useScreenLayout();
 
@@ -31,11 +33,17 @@ function ToastHost() {
   }, [notice]);
 
   // Absolute, so that the library's touchable wrapper has no height and blocks nothing.
+  // On the Performance page it stays over the panel, clear of the transport row.
   const renderToast = ({ position }: { position?: string }) =>
     notice && (
       <View
         pointerEvents="box-none"
-        className={`absolute inset-x-3 items-center ${position === 'top' ? 'top-0' : 'bottom-0'}`}
+        className={`absolute items-center px-2 ${position === 'top' ? 'top-0' : 'bottom-0'}`}
+        style={
+          dock
+            ? { left: dock.left, width: dock.width }
+            : { left: insets.left, right: insets.right }
+        }
       >
         <Toast notice={notice} onDismiss={ToastController.hide} />
       </View>

@@ -63,7 +63,7 @@ export function AssetThumbnail({
   return (
     <View
       aria-hidden
-      className={`items-center justify-center overflow-hidden ${isPreview ? 'bg-black' : 'bg-surface'} ${className}`}
+      className={`items-center justify-center overflow-hidden ${isPreview ? 'bg-black' : 'bg-surface-raised'} ${className}`}
     >
       {imageUri === null && (
         <Icon name="image-off-outline" color="typography-muted" />

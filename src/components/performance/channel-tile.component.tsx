@@ -1,6 +1,10 @@
-import { memo } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { EngineView } from '@/src/components/engine/engine-view.component';
 import { Badge } from '@/src/components/ui/badge.component';
@@ -11,8 +15,27 @@ import { useChannelSource } from '@/src/hooks/useChannelSource';
 import { useChannelIndex, useChannelValue } from '@/src/hooks/useChannelValue';
 import { useChannelName } from '@/src/hooks/useLayerName';
 import { selectChannel } from '@/src/store/channel.actions';
+import { useChannelDragStore } from '@/src/store/useChannelDragStore';
 import { useChannelStore } from '@/src/store/useChannelStore';
 import { SourceStatusOverlay } from './source-status-overlay.component';
+
+const DROP_SCALE = 0.45;
+
+/** Shrinks a lifted preview over the Launcher tab, so that it does not hide its target. */
+function DropScale({
+  channelId,
+  children,
+}: PropsWithChildren<{ channelId: string }>) {
+  const isOverTarget = useChannelDragStore(
+    state => state.isOverLauncherTab && state.draggedChannelId === channelId,
+  );
+  const style = useAnimatedStyle(() => ({
+    transform: [
+      { scale: withTiming(isOverTarget ? DROP_SCALE : 1, { duration: 120 }) },
+    ],
+  }));
+  return <Animated.View style={style}>{children}</Animated.View>;
+}
 
 interface ChannelTileProps {
   channelId: string;
@@ -79,38 +102,40 @@ export const ChannelTile = memo(function ChannelTile({
       onTap={() => selectChannel(channelId)}
       style={{ width }}
     >
-      <TileFace
-        caption={name}
-        leadingBadge={String(number)}
-        badge={hasPicture ? blendName : undefined}
-        isSelected={isSelected}
-      >
-        {isLive && (
-          <EngineView
-            target={{ kind: 'channel', channelId }}
-            className="flex-1"
-          />
-        )}
-        {!hasSource && !hasEffects && (
-          <View className="absolute inset-0 items-center justify-center bg-surface">
-            <Icon name="image-plus-outline" color="typography-muted" />
-          </View>
-        )}
-        {isMuted && <View className="absolute inset-0 bg-black/40" />}
-        {hasSource && <SourceStatusOverlay status={status} />}
-        {hasPicture && (
-          <View className="absolute bottom-1 left-1 flex-row gap-1">
-            {isMuted && (
-              <Badge
-                icon="eye-off"
-                iconColor="warning"
-                label={t('channel.muted')}
-              />
-            )}
-            {isPaused && <Badge icon="pause" />}
-          </View>
-        )}
-      </TileFace>
+      <DropScale channelId={channelId}>
+        <TileFace
+          caption={name}
+          leadingBadge={String(number)}
+          badge={hasPicture ? blendName : undefined}
+          isSelected={isSelected}
+        >
+          {isLive && (
+            <EngineView
+              target={{ kind: 'channel', channelId }}
+              className="flex-1"
+            />
+          )}
+          {!hasSource && !hasEffects && (
+            <View className="absolute inset-0 items-center justify-center bg-surface">
+              <Icon name="image-plus-outline" color="typography-muted" />
+            </View>
+          )}
+          {isMuted && <View className="absolute inset-0 bg-black/40" />}
+          {hasSource && <SourceStatusOverlay status={status} />}
+          {hasPicture && (
+            <View className="absolute bottom-1 left-1 flex-row gap-1">
+              {isMuted && (
+                <Badge
+                  icon="eye-off"
+                  iconColor="warning"
+                  label={t('channel.muted')}
+                />
+              )}
+              {isPaused && <Badge icon="pause" />}
+            </View>
+          )}
+        </TileFace>
+      </DropScale>
     </Sortable.Touchable>
   );
 });

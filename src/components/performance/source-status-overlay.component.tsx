@@ -38,7 +38,7 @@ export function SourceStatusOverlay({ status }: { status: SourceStatus }) {
   const { icon, color } = STATUS_ICONS[status.state];
   const label = t(`status.${status.state}`);
   return (
-    <View className="absolute inset-0 items-center justify-center gap-0.5 bg-background/90 px-0.5">
+    <View className="absolute inset-0 items-center justify-center gap-0.5 bg-surface/95 px-0.5">
       <Icon name={icon} size={18} color={color} />
       <Text
         numberOfLines={1}

@@ -1,4 +1,5 @@
 import { Pressable, Text, View } from 'react-native';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import { MAX_FONT_SCALE } from './text-styles';
 
 export interface ChipOption<Value> {
@@ -25,6 +26,7 @@ export function Chips<Value extends string | number | null>({
   value,
   onChange,
 }: ChipsProps<Value>) {
+  const { isShort } = useScreenLayout();
   return (
     <View
       role="radiogroup"
@@ -48,7 +50,7 @@ export function Chips<Value extends string | number | null>({
             >
               <Text
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
-                className={`text-[13px] font-semibold ${isSelected ? 'text-background' : 'text-typography-muted'}`}
+                className={`font-semibold ${isShort ? 'text-xs' : 'text-[13px]'} ${isSelected ? 'text-background' : 'text-typography-muted'}`}
               >
                 {option.label}
               </Text>

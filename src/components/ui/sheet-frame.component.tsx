@@ -6,7 +6,6 @@ import {
 } from 'react';
 import {
   KeyboardAvoidingView,
-  Pressable,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -44,7 +43,8 @@ export function SheetFrame({
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const layout = computeSheetLayout(windowSize, insets, dock);
-  const motion = useSheetMotion(layout.maxHeight, onClose);
+  const motion = useSheetMotion(layout.maxHeight + layout.bottom, onClose);
+  const isFloating = layout.bottom > 0;
   const hasFixedHeight = isFullHeight || (dock !== null && !isCompact);
 
   return (
@@ -57,11 +57,12 @@ export function SheetFrame({
       <Animated.View
         style={[{ position: 'absolute' }, layout.scrim, motion.scrimStyle]}
       >
-        <View className="flex-1 bg-background/80" />
+        <View className="flex-1 bg-background/70" />
       </Animated.View>
-      <Pressable
+      <View
         aria-hidden
-        onPress={motion.dismissSheet}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={motion.dismissSheet}
         className="absolute inset-0"
       />
       <KeyboardAvoidingView
@@ -74,6 +75,7 @@ export function SheetFrame({
             {
               flexShrink: 1,
               marginLeft: layout.left,
+              marginBottom: layout.bottom,
               width: layout.width,
               maxHeight: layout.maxHeight,
               height: hasFixedHeight ? layout.maxHeight : undefined,
@@ -84,8 +86,8 @@ export function SheetFrame({
           <View
             role="dialog"
             aria-label={label}
-            className="shrink grow overflow-hidden rounded-t-[20px] border border-b-0 border-surface-raised bg-surface"
-            style={{ paddingBottom: insets.bottom }}
+            className={`shrink grow overflow-hidden border border-surface-raised bg-surface ${isFloating ? 'rounded-2xl' : 'rounded-t-[20px] border-b-0'}`}
+            style={{ paddingBottom: isFloating ? 0 : insets.bottom }}
           >
             <GestureDetector gesture={motion.dragGesture}>
               <View>

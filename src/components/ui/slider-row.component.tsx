@@ -83,7 +83,11 @@ export function SliderRow({
           onAccessibilityAction={handleAccessibilityAction}
           className="flex-1"
         >
-          <View aria-hidden className="h-11 justify-center">
+          <View
+            aria-hidden
+            onTouchCancel={drag.endDrag}
+            className="h-11 justify-center"
+          >
             <Slider
               key={drag.cancelCount}
               step={1}

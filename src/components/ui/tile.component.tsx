@@ -34,7 +34,7 @@ export function TileFace({
           {badge ? <Badge label={badge} /> : null}
         </View>
       </View>
-      <View className="h-6 justify-center px-2">
+      <View className="h-6 justify-center px-1.5">
         <Text
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -14,8 +14,10 @@ const LAUNCHER_STRIP_HEIGHT = 130;
 const MIN_SIDE_PANEL_WIDTH = 296;
 const MIN_SIDE_STAGE_WIDTH = 330;
 const SIDE_PANEL_FRACTION = 0.4;
-/** The panel's header and footer, and three rows of controls. */
-const MIN_BOTTOM_PANEL_HEIGHT = 236;
+/** The panel's header and footer, and three or seven rows of controls. */
+const MIN_BOTTOM_PANEL_HEIGHTS = { phone: 236, tablet: 412 };
+const MIN_TILE_WIDTH = 76;
+const MAX_TILE_WIDTH = 160;
 const MIN_PREVIEW_HEIGHT = 90;
 
 export interface ScreenMetrics extends Size {
@@ -39,13 +41,10 @@ function computeTileSize(
   { isLandscape, isTablet }: ScreenMetrics,
 ): Size {
   const visibleCount = isLandscape || isTablet ? 4 : 3;
-  const width = Math.floor(
-    clamp(
-      (stageWidth - ADD_TILE_WIDTH) / visibleCount - TILE_GAP,
-      76,
-      isLandscape && !isTablet ? 80 : 160,
-    ),
-  );
+  const fittedWidth = (stageWidth - ADD_TILE_WIDTH) / visibleCount - TILE_GAP;
+  // A phone in landscape gives its height to the master preview.
+  const maxWidth = isLandscape && !isTablet ? MIN_TILE_WIDTH : MAX_TILE_WIDTH;
+  const width = Math.floor(clamp(fittedWidth, MIN_TILE_WIDTH, maxWidth));
   return { width, height: width / ASPECT_RATIO + TILE_CAPTION_HEIGHT };
 }
 
@@ -64,11 +63,13 @@ export function computePerformanceLayout(
 
   const tileSize = computeTileSize(maxStageWidth, screen);
   const previewTop = insets.top + tileSize.height + 2 * STAGE_GAP;
+  const bottomPanelHeight =
+    MIN_BOTTOM_PANEL_HEIGHTS[isTablet ? 'tablet' : 'phone'];
   const reservedHeight =
     TRANSPORT_HEIGHT +
     2 * STAGE_GAP +
     (isTablet ? LAUNCHER_STRIP_HEIGHT : 0) +
-    (isLandscape ? 0 : MIN_BOTTOM_PANEL_HEIGHT * (isTablet ? 1.75 : 1));
+    (isLandscape ? 0 : bottomPanelHeight);
   const maxPreviewHeight = Math.max(
     MIN_PREVIEW_HEIGHT,
     height - tabBarHeight - previewTop - reservedHeight,
@@ -81,7 +82,7 @@ export function computePerformanceLayout(
 
   if (!isLandscape) {
     const top = previewTop + previewSize.height + STAGE_GAP;
-    const sheetDock = { top, left: 0, width };
+    const sheetDock = { top, left: 0, width, bottom: 0 };
     return { stageWidth: contentWidth, tileSize, previewSize, sheetDock };
   }
   const stageWidth = Math.max(
@@ -92,6 +93,8 @@ export function computePerformanceLayout(
     top: insets.top + STAGE_GAP,
     left: insets.left + stageWidth + 2 * PAGE_MARGIN,
     width: contentWidth - stageWidth - PAGE_MARGIN,
+    // A phone is too short to leave the tab bar uncovered.
+    bottom: isTablet ? tabBarHeight + STAGE_GAP : 0,
   };
   return { stageWidth, tileSize, previewSize, sheetDock };
 }

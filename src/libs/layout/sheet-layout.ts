@@ -10,19 +10,22 @@ export interface Insets {
   right: number;
 }
 
-/** A region in window coordinates that reaches the bottom of the window. */
+/** A region in window coordinates. */
 export interface SheetDock {
   top: number;
   left: number;
   width: number;
+  /** The distance from the bottom of the window. */
+  bottom: number;
 }
 
 interface SheetLayout {
   left: number;
   width: number;
+  bottom: number;
   maxHeight: number;
   /** The region that is dimmed behind the sheet. */
-  scrim: SheetDock & { bottom: number };
+  scrim: SheetDock;
 }
 
 /** A sheet and its scrim stay inside `dock`. Without one, the sheet is centred and the whole window is dimmed. */
@@ -32,18 +35,16 @@ export function computeSheetLayout(
   dock: SheetDock | null,
 ): SheetLayout {
   if (dock) {
-    return {
-      left: dock.left,
-      width: dock.width,
-      maxHeight: windowSize.height - dock.top,
-      scrim: { ...dock, bottom: 0 },
-    };
+    const { top, left, width, bottom } = dock;
+    const maxHeight = windowSize.height - top - bottom;
+    return { left, width, bottom, maxHeight, scrim: dock };
   }
   const safeWidth = windowSize.width - insets.left - insets.right;
   const width = Math.min(safeWidth, MAX_SHEET_WIDTH);
   return {
     left: insets.left + (safeWidth - width) / 2,
     width,
+    bottom: 0,
     maxHeight: Math.min(
       windowSize.height - insets.top - TOP_MARGIN,
       MAX_SHEET_HEIGHT,
