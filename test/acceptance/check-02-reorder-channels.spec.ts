@@ -22,6 +22,7 @@ test('dragging the front preview behind the other swaps the output, until Undo',
   );
 
   await expectMasterColor(page, RED);
+  await expect(page.getByTestId(/^channel-tile/)).toHaveCount(2);
   await expect(page.getByTestId('channel-tile-1')).toHaveText(/Blue/);
 
   await page.getByRole('button', { name: 'Undo' }).tap();

@@ -51,7 +51,11 @@ export async function installRenderLog(page: Page): Promise<void> {
   });
 }
 
+/** It follows the measured frame rate, which depends on the machine's load. */
+const LOAD_DEPENDENT_NAME = 'HealthBadges';
+
 /** Returns the distinct names that were logged since the last call. */
-export function drainRenderLog(page: Page): Promise<string[]> {
-  return page.evaluate(() => [...new Set(window.renderedRootNames.splice(0))]);
+export async function drainRenderLog(page: Page): Promise<string[]> {
+  const names = await page.evaluate(() => window.renderedRootNames.splice(0));
+  return [...new Set(names)].filter(name => name !== LOAD_DEPENDENT_NAME);
 }

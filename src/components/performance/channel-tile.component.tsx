@@ -65,6 +65,7 @@ export const ChannelTile = memo(function ChannelTile({
     state => state.selectedChannelId === channelId,
   );
   const hasSource = sourceType !== 'none';
+  const isEmpty = !hasSource && !hasEffects;
   const hasPicture =
     !hasSource || status.state === 'ready' || status.state === 'loading';
   const blendName =
@@ -109,13 +110,13 @@ export const ChannelTile = memo(function ChannelTile({
           badge={hasPicture ? blendName : undefined}
           isSelected={isSelected}
         >
-          {isLive && (
+          {isLive && !isEmpty && (
             <EngineView
               target={{ kind: 'channel', channelId }}
               className="flex-1"
             />
           )}
-          {!hasSource && !hasEffects && (
+          {isEmpty && (
             <View className="absolute inset-0 items-center justify-center bg-surface">
               <Icon name="image-plus-outline" color="typography-muted" />
             </View>
