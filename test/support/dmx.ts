@@ -1,11 +1,20 @@
-import { createFixture, suggestPatch } from '@/src/libs/dmx/fixture';
+import { createFixture } from '@/src/libs/dmx/fixture';
 import { SAMPLE_GRID_SIZE } from '@/src/libs/dmx/sample-grid';
 import type { DmxSample } from '@/src/types/dmx.type';
 import type { Fixture } from '@/src/types/fixture.type';
 
 /** An RGB par at address 1 of universe 0 that follows the output, unless `changes` say otherwise. */
 export function createTestFixture(changes: Partial<Fixture> = {}): Fixture {
-  return { ...createFixture(suggestPatch([], 'Par')), ...changes };
+  const par = createFixture({
+    name: 'Par',
+    type: 'par',
+    layout: 'rgb',
+    universe: 0,
+    startAddress: 1,
+    segmentCount: 1,
+    channelCount: 3,
+  });
+  return { ...par, ...changes };
 }
 
 /** `getColor` receives a cell's position as fractions of the output's size. */

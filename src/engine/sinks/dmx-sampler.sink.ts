@@ -74,9 +74,11 @@ function createGridReader(): GridReader {
         colorType: ColorType.RGBA_8888,
         alphaType: AlphaType.Premul,
       });
-      return pixels instanceof Uint8Array
-        ? pixels
-        : new Uint8Array(SAMPLE_GRID_BYTE_COUNT);
+      if (!pixels) {
+        throw new Error('readPixels returned null for the DMX sample surface');
+      }
+      // RGBA_8888 yields bytes, never floats.
+      return pixels as Uint8Array;
     },
     dispose() {
       paint.dispose();
