@@ -69,6 +69,11 @@ test('each control of the panel changes the output', async ({ page }) => {
     await page.getByRole('button', { name: 'Close' }).tap();
     await expect(opacitySlider).toHaveAttribute('aria-valuetext', '100%');
   });
+  await test.step('the panel scrolls from a slider label', async () => {
+    const start = await getPoint(page.getByText('Colorize'));
+    await dragTouch(page, start, { x: start.x, y: start.y - 250 });
+    await expect(page.getByText('Rotation')).toBeInViewport();
+  });
 });
 
 test('Undo reverses a delete and then a replace', async ({ page }) => {

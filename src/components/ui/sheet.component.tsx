@@ -1,5 +1,11 @@
 import { Portal, PortalHost } from '@gorhom/portal';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  useContext,
+  useEffect,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, Text, View } from 'react-native';
 import { useSheetStore } from '@/src/store/useSheetStore';
@@ -11,7 +17,7 @@ const SHEET_HOST_NAME = 'sheets';
 
 interface SheetProps {
   title: string;
-  /** Called after the user dismissed the sheet. The parent then unmounts it. */
+  /** Called after the user dismissed the sheet or left its page. The parent then unmounts it. */
   onClose: () => void;
   /** Keeps a docked sheet at the height of its content, for menus and confirmations. */
   isCompact?: boolean;
@@ -34,6 +40,13 @@ export function Sheet({
   children,
 }: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation();
+  // Undefined for a sheet inside another sheet, which closes with its parent.
+  const pageNavigation = useContext(NavigationContext);
+  useEffect(
+    () => pageNavigation?.addListener('blur', onClose),
+    [onClose, pageNavigation],
+  );
+
   const content = <ErrorBoundary>{children}</ErrorBoundary>;
   return (
     <Portal hostName={SHEET_HOST_NAME}>

@@ -5,6 +5,7 @@ it.each([
   ['video/mp4', null, 'video'],
   ['image', 'Loop.GIF', 'gif'],
   ['image/gif', null, 'gif'],
+  ['image', 'Sticker.webp', 'other'],
   ['image', 'IMG_2.HEIC', 'image'],
 ])('classifies type %p named %p as %s', (type, fileName, expectedKind) => {
   expect(getPhotoKind(type, fileName)).toBe(expectedKind);

@@ -11,10 +11,14 @@ export function getPhotoKind(
   if (mediaType.startsWith('video')) {
     return 'video';
   }
-  const isGif =
-    mediaType === 'image/gif' ||
-    splitFileName(fileName ?? '').extension === '.gif';
-  return isGif ? 'gif' : 'image';
+  const { extension } = splitFileName(fileName ?? '');
+  if (mediaType === 'image/gif' || extension === '.gif') {
+    return 'gif';
+  }
+  // Only its content says whether a WebP is animated, and the engine probes `other`.
+  return mediaType === 'image/webp' || extension === '.webp'
+    ? 'other'
+    : 'image';
 }
 
 export function describePhoto(
