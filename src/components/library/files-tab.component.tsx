@@ -25,8 +25,10 @@ export function FilesTab() {
     'multiple',
     media => registerAsset(media, clock.getEpochMs()),
   );
+  const hasFiles = importedAssets.length > 0;
   const importButton = (
     <Button
+      variant={hasFiles ? 'outline' : 'primary'}
       icon="tray-arrow-down"
       label={t('files.import')}
       isBusy={isImporting}
@@ -35,28 +37,28 @@ export function FilesTab() {
   );
 
   return (
-    <View className="w-full max-w-[680px] flex-1 self-center">
-      <FlatList
-        data={importedAssets}
-        keyExtractor={asset => asset.id}
-        renderItem={({ item }) => <FileRow asset={item} />}
-        contentContainerStyle={{ flexGrow: 1 }}
-        ListHeaderComponent={
-          <ImportFailureCards failures={failures} className="mx-3 mb-2" />
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="folder-play-outline"
-            title={t('files.emptyTitle')}
-            hint={t('files.emptyHint')}
-          >
-            <View className="mt-4">{importButton}</View>
-          </EmptyState>
-        }
-      />
-      {importedAssets.length > 0 && (
-        <View className="px-3 py-2">{importButton}</View>
-      )}
-    </View>
+    <FlatList
+      data={importedAssets}
+      keyExtractor={asset => asset.id}
+      renderItem={({ item }) => <FileRow asset={item} />}
+      contentContainerStyle={{ flexGrow: 1 }}
+      ListHeaderComponent={
+        <View className="px-3">
+          {hasFiles && (
+            <View className="mb-3 sm:self-start">{importButton}</View>
+          )}
+          <ImportFailureCards failures={failures} className="mb-3" />
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="folder-play-outline"
+          title={t('files.emptyTitle')}
+          hint={t('files.emptyHint')}
+        >
+          <View className="mt-4">{importButton}</View>
+        </EmptyState>
+      }
+    />
   );
 }

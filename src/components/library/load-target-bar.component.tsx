@@ -20,13 +20,17 @@ function Target({ name, picture }: TargetProps) {
   return (
     <>
       {picture}
-      <Text
-        numberOfLines={2}
-        className="flex-1 text-[13px] text-typography-muted"
-      >
-        {t('target.loadsInto')}{' '}
-        <Text className="font-bold text-typography">{name}</Text>
-      </Text>
+      <View accessible className="flex-1 flex-row flex-wrap">
+        <Text className="text-[13px] text-typography-muted">
+          {t('target.loadsInto')}{' '}
+        </Text>
+        <Text
+          numberOfLines={1}
+          className="shrink text-[13px] font-bold text-typography"
+        >
+          {name}
+        </Text>
+      </View>
     </>
   );
 }

@@ -6,8 +6,7 @@ import { Sheet } from '@/src/components/ui/sheet.component';
 import { useChannelMoves } from '@/src/hooks/useChannelMoves';
 import { useChannelName } from '@/src/hooks/useLayerName';
 import { deleteChannel } from '@/src/store/channel.actions';
-import { undoLastEdit } from '@/src/store/undo.actions';
-import { showNotice } from '@/src/store/useNoticeStore';
+import { showUndoNotice } from '@/src/store/undo-notice.actions';
 
 const MOVE_ICONS = {
   moveForward: 'arrange-bring-forward',
@@ -23,18 +22,14 @@ export function ChannelMenuSheet({
   channelId,
   onClose,
 }: ChannelMenuSheetProps) {
-  const { t } = useTranslation(['performance', 'common']);
+  const { t } = useTranslation('performance');
   const name = useChannelName(channelId);
   const moves = useChannelMoves(channelId);
 
   function handleDelete() {
     onClose();
     deleteChannel(channelId);
-    showNotice({
-      tone: 'info',
-      message: t('channel.deleted', { name }),
-      action: { label: t('common:undo'), onPress: undoLastEdit },
-    });
+    showUndoNotice(t('channel.deleted', { name }));
   }
 
   return (

@@ -86,6 +86,7 @@ export function ChannelStrip({ width, tileSize, isLive }: ChannelStripProps) {
           autoScrollActivationOffset={24}
           dragActivationDelay={LIFT_DELAY_MS}
           dragActivationFailOffset={10}
+          activeItemShadowOpacity={0}
           inactiveItemOpacity={0.7}
           reorderTriggerOrigin="touch"
           onDragStart={({ key }) => {
