@@ -14,7 +14,7 @@ import {
   useOutputStore,
 } from '@/src/store/useOutputStore';
 
-const SIDE_PANEL_WIDTH = 320;
+const SIDE_PANEL_WIDTH = 340;
 /** The header, the arrow buttons and the hint, which share the editor's column in landscape. */
 const LANDSCAPE_RESERVED_HEIGHT = 136;
 

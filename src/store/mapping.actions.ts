@@ -79,7 +79,7 @@ export function resetCorners({
       message: t('output:mapping.resetDone'),
       action: {
         label: t('common:undo'),
-        onPress: () => editMapping(outputId, { corners: previousCorners }),
+        onPress: () => updateMapping(outputId, { corners: previousCorners }),
       },
     });
   }

@@ -43,7 +43,7 @@ export function CornerHandle({
   const { t } = useTranslation('output');
   const { outputId, isLocked } = mapping;
   const corner = mapping.corners[cornerIndex];
-  const dragOriginRef = useRef(corner);
+  const dragStartRef = useRef({ corner, touch: { x: 0, y: 0 } });
 
   // The corner follows the finger's movement, not its position, so a touch never makes it jump.
   const gesture = usePanGesture({
@@ -51,16 +51,18 @@ export function CornerHandle({
     runOnJS: true,
     // Activates before the page can start to scroll.
     minDistance: 1,
-    onBegin: () => {
-      dragOriginRef.current = corner;
+    // The gesture's own translation omits the movement before it activates.
+    onBegin: ({ absoluteX, absoluteY }) => {
+      dragStartRef.current = { corner, touch: { x: absoluteX, y: absoluteY } };
       setActiveCorner(cornerIndex);
     },
-    onUpdate: ({ translationX, translationY }) => {
-      const position = offsetPosition(
-        dragOriginRef.current,
-        { x: translationX, y: translationY },
-        stageSize,
-      );
+    onUpdate: ({ absoluteX, absoluteY }) => {
+      const start = dragStartRef.current;
+      const offset = {
+        x: absoluteX - start.touch.x,
+        y: absoluteY - start.touch.y,
+      };
+      const position = offsetPosition(start.corner, offset, stageSize);
       const isAccepted = setCornerPosition(outputId, cornerIndex, position);
       onDragStateChange(isAccepted ? 'dragging' : 'rejected');
     },

@@ -7,7 +7,7 @@ import { MappingGrid } from './mapping-grid.component';
 
 const DIAMETER = 88;
 const ZOOM = 2.5;
-const EDGE_INSET = 8;
+const EDGE_INSET = 4;
 
 interface CornerMagnifierProps {
   /** In the units of `stageSize`. */

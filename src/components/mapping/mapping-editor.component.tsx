@@ -19,6 +19,9 @@ import { MappingGrid } from './mapping-grid.component';
 import { NudgeControls } from './nudge-controls.component';
 import { WarpPreview } from './warp-preview.component';
 
+/** Keeps the handles clear of Android's back gesture at the edges of the screen. */
+const SIDE_MARGIN = 10;
+
 interface MappingEditorProps {
   display: IdentifiedDisplay;
   mapping: MappingQuad;
@@ -36,7 +39,7 @@ export function MappingEditor({
   const activeCornerIndex = useOutputStore(state => state.activeCornerIndex);
   const [dragState, setDragState] = useState<DragState>('idle');
   const stageSize = fitSize(display.nativeSize, {
-    width: maxSize.width - 2 * HANDLE_TOUCH_RADIUS,
+    width: maxSize.width - 2 * (HANDLE_TOUCH_RADIUS + SIDE_MARGIN),
     height: maxSize.height - 2 * HANDLE_TOUCH_RADIUS,
   });
   const quad = scaleQuad(mapping.corners, stageSize);
@@ -65,14 +68,6 @@ export function MappingEditor({
             />
             <MappingGrid quad={quad} outlineColor={accentColor} />
           </Svg>
-          {dragState !== 'idle' && (
-            <CornerMagnifier
-              quad={quad}
-              cornerIndex={activeCornerIndex}
-              stageSize={stageSize}
-              outlineColor={accentColor}
-            />
-          )}
         </View>
         {CORNER_INDICES.map(cornerIndex => (
           <CornerHandle
@@ -85,6 +80,14 @@ export function MappingEditor({
             onDragStateChange={setDragState}
           />
         ))}
+        {dragState !== 'idle' && (
+          <CornerMagnifier
+            quad={quad}
+            cornerIndex={activeCornerIndex}
+            stageSize={stageSize}
+            outlineColor={accentColor}
+          />
+        )}
       </View>
       <NudgeControls display={display} mapping={mapping} />
       <Text

@@ -19,7 +19,7 @@ export function NudgeControls({ display, mapping }: NudgeControlsProps) {
   const cornerIndex = useOutputStore(state => state.activeCornerIndex);
   const { x, y } = scaleQuad(mapping.corners, display.nativeSize)[cornerIndex];
   return (
-    <View className="flex-row items-center justify-center gap-2 px-3">
+    <View className="w-full flex-row items-center justify-center gap-2 px-4">
       <View accessible className="w-24 shrink">
         <Text className="text-[13px] text-typography-muted">
           {t(`corner.${CORNER_NAMES[cornerIndex]}`)}

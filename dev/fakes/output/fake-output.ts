@@ -1,10 +1,16 @@
-import { createRoot, type Root } from 'react-dom/client';
+import type { Root } from 'react-dom/client';
+import { AppRegistry } from 'react-native';
 import { createDeviceSetting } from '@/dev/fakes/core/device-setting';
 import { getExternalDisplayElement } from '@/dev/preview-elements';
 import { ExternalOutput } from '@/src/components/output/external-output.component';
 import { createSignal } from '@/src/libs/events/signal';
 import { createId } from '@/src/libs/identifier/create-id';
-import type { Display, Output } from '@/src/types/output.type';
+import {
+  EXTERNAL_OUTPUT_COMPONENT,
+  type Display,
+  type ExternalOutputProps,
+  type Output,
+} from '@/src/types/output.type';
 import { DISPLAY_MODELS, type DisplayModelName } from './display-models';
 
 export interface FakeOutput extends Output {
@@ -13,7 +19,23 @@ export interface FakeOutput extends Output {
   setPluggedModels(modelNames: DisplayModelName[]): void;
 }
 
+/** Unlike `createRoot`, `runApplication` also adds the style sheet to the container's document. */
+function mountOutput(
+  rootTag: HTMLElement,
+  initialProps: ExternalOutputProps,
+): Root {
+  // react-native-web returns the root, which React Native's types omit.
+  return AppRegistry.runApplication(EXTERNAL_OUTPUT_COMPONENT, {
+    rootTag,
+    initialProps,
+  }) as unknown as Root;
+}
+
 export function createFakeOutput(): FakeOutput {
+  AppRegistry.registerComponent(
+    EXTERNAL_OUTPUT_COMPONENT,
+    () => ExternalOutput,
+  );
   const pluggedModels = createDeviceSetting<DisplayModelName[]>('displays', []);
   const displaysChange = createSignal<[Display[]]>();
   let displaysByModel = new Map<DisplayModelName, Display>();
@@ -39,10 +61,10 @@ export function createFakeOutput(): FakeOutput {
     const container = document.createElement('div');
     container.style.cssText = `display: flex; width: 100%; aspect-ratio: ${width} / ${height}`;
     getExternalDisplayElement().replaceChildren(container);
-    shownRoot = { systemId, root: createRoot(container) };
-    shownRoot.root.render(
-      <ExternalOutput pixelWidth={width} pixelHeight={height} />,
-    );
+    shownRoot = {
+      systemId,
+      root: mountOutput(container, { pixelWidth: width, pixelHeight: height }),
+    };
   }
 
   function setPluggedModels(modelNames: DisplayModelName[]) {
