@@ -25,9 +25,9 @@ type SenderConfig = PlayableConfigs['network'];
 /** What is known about the sender at `endpoint` without asking it. */
 function describeSender(
   { host, port }: TcpEndpoint,
-  currentConfig?: SenderConfig,
+  selectedSender?: SenderConfig,
 ): SenderConfig {
-  const known = [...useNetworkStore.getState().peers, currentConfig].find(
+  const known = [...useNetworkStore.getState().peers, selectedSender].find(
     sender => sender?.host === host && sender.port === port,
   );
   return known ?? { peerId: null, name: host, host, port };
@@ -44,6 +44,8 @@ export function useNetworkInputForm(
 ) {
   const services = useServices();
   const [failure, setFailure] = useState<'unreachable' | 'unavailable'>();
+  /** Keeps the sender's identity if Bonjour loses it while the form is open. */
+  const [selectedSender, setSelectedSender] = useState(config);
   const isMounted = useRef(true);
   const form = useForm({
     resolver: zodResolver(networkInputFormSchema),
@@ -74,7 +76,7 @@ export function useNetworkInputForm(
     const knownCode =
       address &&
       (address.accessCode ??
-        getRememberedCode(describeSender(address, config)));
+        getRememberedCode(describeSender(address, selectedSender)));
     setFailure(undefined);
     form.setValue('address', text, options);
     if (knownCode) {
@@ -83,9 +85,11 @@ export function useNetworkInputForm(
   }
 
   function selectPeer(peer: SenderConfig): void {
+    setSelectedSender(peer);
     if (form.getValues('address') !== formatEndpoint(peer)) {
       // Another sender's code would count as a wrong guess here.
-      form.resetField('accessCode', { defaultValue: '' });
+      form.setValue('accessCode', '');
+      form.clearErrors('accessCode');
       changeAddress(formatEndpoint(peer));
     }
   }
@@ -112,7 +116,7 @@ export function useNetworkInputForm(
   });
 
   const submitUnchecked = form.handleSubmit(({ address, accessCode }) =>
-    acceptSender(describeSender(address, config), accessCode),
+    acceptSender(describeSender(address, selectedSender), accessCode),
   );
 
   return {

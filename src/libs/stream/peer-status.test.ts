@@ -15,3 +15,11 @@ it('keeps listing a sender in use that is no longer discovered', () => {
     listPeerStatuses([], [{ config: PEER, state: 'reconnecting' }]),
   ).toMatchObject([{ sender: PEER, status: 'reconnecting' }]);
 });
+
+it('matches a typed address to the peer discovered there', () => {
+  const config = { ...PEER, peerId: null, name: PEER.host };
+
+  expect(listPeerStatuses([PEER], [{ config, state: 'ready' }])).toMatchObject([
+    { sender: PEER, status: 'live' },
+  ]);
+});

@@ -25,6 +25,12 @@ const STATUS_BY_STATE: Partial<Record<SourceStatus['state'], PeerStatus>> = {
   accessCodeRejected: 'needsCode',
 };
 
+function isSameSender(config: PlayableConfigs['network'], peer: Peer): boolean {
+  return config.peerId
+    ? config.peerId === peer.peerId
+    : config.host === peer.host && config.port === peer.port;
+}
+
 /** One entry for each sender that is discovered, in use, or both. */
 export function listPeerStatuses(
   peers: Peer[],
@@ -36,10 +42,11 @@ export function listPeerStatuses(
     entries.set(senderKey, { senderKey, sender, status: 'available' });
   }
   for (const { config, state } of inputs) {
-    const senderKey = getSenderKey(config);
+    const sender = peers.find(peer => isSameSender(config, peer)) ?? config;
+    const senderKey = getSenderKey(sender);
     entries.set(senderKey, {
       senderKey,
-      sender: entries.get(senderKey)?.sender ?? config,
+      sender,
       status: STATUS_BY_STATE[state] ?? 'failed',
     });
   }

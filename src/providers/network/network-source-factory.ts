@@ -16,7 +16,7 @@ import type {
   SourceInputs,
 } from '@/src/types/source.type';
 
-export type NetworkSourceServices = Pick<
+type NetworkSourceServices = Pick<
   Services,
   'appLifecycle' | 'clock' | 'deviceInfo' | 'streamCodec' | 'tcp'
 >;

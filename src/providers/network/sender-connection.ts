@@ -22,6 +22,11 @@ import type { Engine } from '@/src/types/engine.type';
 import type { Services } from '@/src/types/services.type';
 import type { ViewerKind } from '@/src/types/stream.type';
 
+type SenderServices = Pick<
+  Services,
+  'clock' | 'deviceInfo' | 'discovery' | 'secureRandom' | 'streamCodec' | 'tcp'
+>;
+
 function selectAllowedKinds(state: NetworkState): ViewerKind[] {
   const senderKinds: ViewerKind[] = state.isSenderEnabled
     ? ['beamdeck', 'player']
@@ -38,7 +43,10 @@ function getStreamFormat() {
 }
 
 /** Serves the mix, following the toggles, the access code and the output format. */
-export function connectSender(services: Services, engine: Engine): Unsubscribe {
+export function connectSender(
+  services: SenderServices,
+  engine: Pick<Engine, 'attachSink'>,
+): Unsubscribe {
   const initialAccessCode =
     useNetworkStore.getState().accessCode ??
     generateAccessCode(services.secureRandom);
