@@ -24,7 +24,6 @@ export function FixtureSwatch({ fixture, isWide = false }: FixtureSwatchProps) {
 
   return (
     <View
-      testID={`fixture-color-${fixture.name}`}
       className={`items-center justify-center rounded-xl bg-background ${isWide ? 'h-14 px-3' : 'h-11 w-11 px-0.5'}`}
     >
       <View
@@ -32,7 +31,7 @@ export function FixtureSwatch({ fixture, isWide = false }: FixtureSwatchProps) {
       >
         {segmentColors.map((backgroundColor, segmentIndex) => (
           <View
-            key={segmentIndex}
+            key={segmentIndex} testID="fixture-segment"
             className="flex-1"
             style={{ backgroundColor }}
           />
