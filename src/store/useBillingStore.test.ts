@@ -69,6 +69,20 @@ describe('buying premium', () => {
   });
 });
 
+it('ends a pending purchase when the store approves it', async () => {
+  const billing = createBilling();
+  billing.onPremiumChange(setPremium);
+  billing.setPurchaseResult('pending');
+  await buyProduct(billing, PREMIUM_PRODUCT_ID);
+
+  billing.changeEntitlement(true);
+
+  expect(useBillingStore.getState()).toMatchObject({
+    premium: true,
+    purchase: null,
+  });
+});
+
 describe('a tip', () => {
   it('does not unlock premium', async () => {
     await buyProduct(createBilling(), 'beamdeck.tip.large');

@@ -29,8 +29,17 @@ export const useBillingStore = create<BillingState>(() => ({
   isRestoring: false,
 }));
 
+function isPendingPremium(purchase: BillingState['purchase']): boolean {
+  return (
+    purchase?.productId === PREMIUM_PRODUCT_ID && purchase.status === 'pending'
+  );
+}
+
 export function setPremium(premium: boolean): void {
-  useBillingStore.setState({ premium });
+  useBillingStore.setState(({ purchase }) => ({
+    premium,
+    purchase: premium && isPendingPremium(purchase) ? null : purchase,
+  }));
 }
 
 export async function loadProducts(billing: Billing): Promise<void> {
@@ -62,10 +71,10 @@ export async function buyProduct(
   }));
 }
 
-/** A purchase that is in progress or pending stays, so that it is not made twice. */
+/** Keeps a purchase in progress, and a pending premium purchase, which explains the lock. */
 export function dismissPurchaseOutcome(): void {
-  const status = useBillingStore.getState().purchase?.status;
-  if (status !== 'buying' && status !== 'pending') {
+  const { purchase } = useBillingStore.getState();
+  if (purchase?.status !== 'buying' && !isPendingPremium(purchase)) {
     useBillingStore.setState({ purchase: null });
   }
 }

@@ -31,7 +31,7 @@ export interface FixturePatch {
   channelCount: number;
 }
 
-/** The line across the output from which a bar takes its colours. */
+/** The line across the output from which a bar takes its colors. */
 export interface SampleLine {
   orientation: (typeof LINE_ORIENTATIONS)[number];
   /** 0 is the top or left edge, and 1 the bottom or right edge. */

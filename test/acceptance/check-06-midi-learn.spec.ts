@@ -1,5 +1,11 @@
 import type { Page } from '@playwright/test';
-import { advanceTime, expect, launchApp, relaunchApp, test } from '../support/app';
+import {
+  advanceTime,
+  expect,
+  launchApp,
+  relaunchApp,
+  test,
+} from '../support/app';
 import { expectMasterColor } from '../support/master-preview';
 import { openMidiSource, sendMidi } from '../support/midi';
 import { createColorAsset, createShow } from '../support/show';
@@ -24,7 +30,9 @@ test('a slider follows the control that it learned', async ({ page }) => {
   await expectMasterColor(page, [192, 0, 0]);
 });
 
-test('a learned control still moves its slider after a relaunch', async ({ page }) => {
+test('a learned control still moves its slider after a relaunch', async ({
+  page,
+}) => {
   await startOpacityLearn(page);
   await sendMidi(page, [0xb0, 20, 127]);
 

@@ -6,10 +6,14 @@ function tapUnlock(page: Page): Promise<void> {
   return page.getByRole('button', { name: 'Unlock for $14.99' }).tap();
 }
 
-test('DMX shows the upsell sheet, and fixtures can be added after the purchase', async ({ page }) => {
+test('DMX shows the upsell sheet, and fixtures can be added after the purchase', async ({
+  page,
+}) => {
   await launchApp(page);
   await openSettingsPage(page, 'DMX lighting');
-  await expect(page.getByRole('dialog', { name: 'Unlock DMX lighting' })).toBeVisible();
+  await expect(
+    page.getByRole('dialog', { name: 'Unlock DMX lighting' }),
+  ).toBeVisible();
 
   await tapUnlock(page);
   await page.getByRole('button', { name: 'Set up lights' }).tap();
@@ -22,7 +26,9 @@ test('DMX shows the upsell sheet, and fixtures can be added after the purchase',
   ).toBeVisible();
 });
 
-test('DMX stays locked after a cancelled, failed or pending purchase, until the store approves it', async ({ page }) => {
+test('DMX stays locked after a cancelled, failed or pending purchase, until the store approves it', async ({
+  page,
+}) => {
   await launchApp(page);
   await openSettingsPage(page, 'DMX lighting');
   const continueButton = page.getByRole('button', { name: 'Set up lights' });
@@ -32,7 +38,10 @@ test('DMX stays locked after a cancelled, failed or pending purchase, until the 
     ['failed', "The purchase didn't go through"],
     ['pending', 'Waiting for approval'],
   ] as const) {
-    await page.evaluate(value => window.preview.dmx.billing.setPurchaseResult(value), result);
+    await page.evaluate(
+      value => window.preview.dmx.billing.setPurchaseResult(value),
+      result,
+    );
     await tapUnlock(page);
     await expect(page.getByText(expectedText)).toBeVisible();
     await expect(continueButton).toBeHidden();

@@ -11,7 +11,9 @@ async function returnToPerformance(page: Page): Promise<void> {
   await goBack(page);
 }
 
-test('a pad that was learned on the MIDI page blacks out the output', async ({ page }) => {
+test('a pad that was learned on the MIDI page blacks out the output', async ({
+  page,
+}) => {
   await launchApp(page, createShow(createColorAsset('Red', [254, 0, 0])));
   await openSettingsPage(page, 'MIDI');
   await page.getByRole('button', { name: /^Blackout, Tap to learn/ }).tap();
@@ -24,7 +26,9 @@ test('a pad that was learned on the MIDI page blacks out the output', async ({ p
   await expectMasterColor(page, [0, 0, 0]);
 });
 
-test('a network peer moves a slider once the performer accepts it', async ({ page }) => {
+test('a network peer moves a slider once the performer accepts it', async ({
+  page,
+}) => {
   const show = createShow(createColorAsset('Red', [254, 0, 0]));
   const { opacity } = show.channels[0].layer.sliders;
   opacity.modulation = { source: 'midi', midiChannel: 1, cc: 30 };
@@ -35,7 +39,9 @@ test('a network peer moves a slider once the performer accepts it', async ({ pag
 
   await page.evaluate(() => window.preview.midi.networkPeer.connect());
   await page.getByRole('button', { name: 'Accept Studio laptop' }).tap();
-  await page.evaluate(() => window.preview.midi.networkPeer.sendBytes([0xb0, 30, 32]));
+  await page.evaluate(() =>
+    window.preview.midi.networkPeer.sendBytes([0xb0, 30, 32]),
+  );
   await returnToPerformance(page);
 
   await expectMasterColor(page, [64, 0, 0]);

@@ -12,11 +12,17 @@ function tapButton(page: Page, name: string | RegExp): Promise<void> {
 }
 
 function setPurchaseResult(page: Page, result: PurchaseResult): Promise<void> {
-  return page.evaluate(value => window.preview.dmx.billing.setPurchaseResult(value), result);
+  return page.evaluate(
+    value => window.preview.dmx.billing.setPurchaseResult(value),
+    result,
+  );
 }
 
 function setStoreOnline(page: Page, isOnline: boolean): Promise<void> {
-  return page.evaluate(value => window.preview.dmx.billing.setOnline(value), isOnline);
+  return page.evaluate(
+    value => window.preview.dmx.billing.setOnline(value),
+    isOnline,
+  );
 }
 
 test('buying premium', async ({ page }) => {
@@ -41,7 +47,9 @@ test('buying premium', async ({ page }) => {
   await tapButton(page, 'Set up lights');
   await captureScreen(page, 'dmx-empty');
 
-  await page.evaluate(() => window.preview.dmx.billing.changeEntitlement(false));
+  await page.evaluate(() =>
+    window.preview.dmx.billing.changeEntitlement(false),
+  );
   await captureScreen(page, 'dmx-locked');
 });
 
@@ -58,12 +66,26 @@ test('tips', async ({ page }) => {
 });
 
 test('a rig', async ({ page }) => {
-  const drumPar = createTestFixture({ name: 'Drum riser', startAddress: 28, colorSource: 'sliders' });
+  const drumPar = createTestFixture({
+    name: 'Drum riser',
+    startAddress: 28,
+    colorSource: 'sliders',
+  });
   drumPar.sliders.green.value = 0.15;
   drumPar.sliders.blue.value = 0.6;
   const fixtures = [
-    createTestFixture({ name: 'Booth bar', type: 'ledBar', segmentCount: 8, channelCount: 24 }),
-    createTestFixture({ name: 'Front wash', layout: 'rgbw', startAddress: 25, channelCount: 4 }),
+    createTestFixture({
+      name: 'Booth bar',
+      type: 'ledBar',
+      segmentCount: 8,
+      channelCount: 24,
+    }),
+    createTestFixture({
+      name: 'Front wash',
+      layout: 'rgbw',
+      startAddress: 25,
+      channelCount: 4,
+    }),
     drumPar,
   ];
   const nodeAddresses = [FAKE_NODE_ADDRESS, '192.0.2.51'];

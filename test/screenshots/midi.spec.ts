@@ -33,7 +33,9 @@ test('the MIDI page with nothing connected', async ({ page }) => {
   await openSettingsPage(page, 'MIDI');
   await captureScreen(page, 'midi-empty');
 
-  await page.evaluate(() => window.preview.midi.setLocalNetworkAccess('denied'));
+  await page.evaluate(() =>
+    window.preview.midi.setLocalNetworkAccess('denied'),
+  );
   await page.getByRole('switch', { name: /^Allow network sessions/ }).tap();
   await page.getByText('Local network access is off').scrollIntoViewIfNeeded();
   await captureScreen(page, 'midi-network-denied');

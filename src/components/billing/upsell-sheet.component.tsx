@@ -6,6 +6,7 @@ import { ListRow } from '@/src/components/ui/list-row.component';
 import { Sheet } from '@/src/components/ui/sheet.component';
 import { usePurchases } from '@/src/hooks/usePurchases';
 import { useRestorePurchases } from '@/src/hooks/useRestorePurchases';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import { useBillingStore } from '@/src/store/useBillingStore';
 import { PREMIUM_PRODUCT_ID } from '@/src/types/billing.type';
 import { PurchaseOutcomeCard } from './purchase-outcome-card.component';
@@ -47,17 +48,17 @@ function PurchaseFooter() {
           <PurchaseOutcomeCard result={status} />
         </View>
       )}
-      {status !== 'pending' && (
-        <Button
-          label={
-            isLoading
-              ? t('upsell.loading')
-              : t('upsell.buy', { price: products[0].localizedPrice })
-          }
-          isBusy={isLoading || status === 'buying'}
-          onPress={() => buyProduct(PREMIUM_PRODUCT_ID)}
-        />
-      )}
+      {/* The store reports no refusal of a pending purchase, so it can be started again. */}
+      <Button
+        variant={status === 'pending' ? 'muted' : 'primary'}
+        label={
+          isLoading
+            ? t('upsell.loading')
+            : t('upsell.buy', { price: products[0].localizedPrice })
+        }
+        isBusy={isLoading || status === 'buying'}
+        onPress={() => buyProduct(PREMIUM_PRODUCT_ID)}
+      />
       <View className="flex-row items-center justify-between gap-2">
         <Text className="shrink text-[13px] text-typography-muted">
           {t('upsell.terms')}
@@ -77,6 +78,7 @@ function PurchaseFooter() {
 export function UpsellSheet({ onClose, onContinue }: UpsellSheetProps) {
   const { t } = useTranslation('billing');
   const premium = useBillingStore(state => state.premium);
+  const { isLandscape, isShort } = useScreenLayout();
 
   return (
     <Sheet
@@ -90,7 +92,7 @@ export function UpsellSheet({ onClose, onContinue }: UpsellSheetProps) {
         )
       }
     >
-      <StageIllustration />
+      {!(isLandscape && isShort) && <StageIllustration />}
       {premium ? (
         <EmptyState
           icon="check-circle"

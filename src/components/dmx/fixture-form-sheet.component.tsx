@@ -101,12 +101,12 @@ export function FixtureFormSheet({
     <Sheet
       title={title}
       onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-      footer={<Button label={t('common:save')} onPress={submitForm} />}
     >
       <FixtureFields form={form} />
       {validPatch && (
         <AddressSummary patch={validPatch} otherFixtures={otherFixtures} />
       )}
+      <Button label={t('common:save')} onPress={submitForm} className="mt-4" />
     </Sheet>
   );
 }

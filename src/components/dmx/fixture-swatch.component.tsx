@@ -31,7 +31,8 @@ export function FixtureSwatch({ fixture, isWide = false }: FixtureSwatchProps) {
       >
         {segmentColors.map((backgroundColor, segmentIndex) => (
           <View
-            key={segmentIndex} testID="fixture-segment"
+            key={segmentIndex}
+            testID="fixture-segment"
             className="flex-1"
             style={{ backgroundColor }}
           />

@@ -2,6 +2,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusCard } from '@/src/components/ui/status-card.component';
 import { useServices } from '@/src/hooks/useServices';
+import { watchLocalNetworkAccess } from '@/src/libs/udp/local-network-access';
+import type { LocalNetworkAccess } from '@/src/types/discovery.type';
 
 interface LocalNetworkCardProps {
   className?: string;
@@ -10,22 +12,12 @@ interface LocalNetworkCardProps {
 /** Visible only while access is denied. Mounting it shows the system's prompt on first use. */
 export function LocalNetworkCard({ className }: LocalNetworkCardProps) {
   const { t } = useTranslation(['midi', 'common']);
-  const { appLifecycle, discovery, permissions } = useServices();
-  const [isDenied, setIsDenied] = useState(false);
+  const services = useServices();
+  const [access, setAccess] = useState<LocalNetworkAccess>('unknown');
 
-  useEffect(() => {
-    async function checkAccess() {
-      setIsDenied((await discovery.checkLocalNetworkAccess()) === 'denied');
-    }
-    checkAccess();
-    return appLifecycle.onForegroundChange(isForeground => {
-      if (isForeground) {
-        checkAccess();
-      }
-    });
-  }, [appLifecycle, discovery]);
+  useEffect(() => watchLocalNetworkAccess(services, setAccess), [services]);
 
-  if (!isDenied) {
+  if (access !== 'denied') {
     return null;
   }
   return (
@@ -35,7 +27,7 @@ export function LocalNetworkCard({ className }: LocalNetworkCardProps) {
       hint={t('localNetwork.hint')}
       action={{
         label: t('common:openSettings'),
-        onPress: permissions.openSystemSettings,
+        onPress: services.permissions.openSystemSettings,
       }}
       className={className}
     />

@@ -1,0 +1,42 @@
+import { setImmediate } from 'node:timers/promises';
+import { createFakeClock } from '@/dev/fakes/core/fake-clock';
+import { createFakeDiscovery } from '@/dev/fakes/midi/fake-discovery';
+import { createSignal } from '@/src/libs/events/signal';
+import type { LocalNetworkAccess } from '@/src/types/discovery.type';
+import {
+  RECHECK_DELAY_MS,
+  watchLocalNetworkAccess,
+} from './local-network-access';
+
+async function startWatching(access: LocalNetworkAccess) {
+  const clock = createFakeClock();
+  const discovery = createFakeDiscovery();
+  const foregroundChange = createSignal<[boolean]>();
+  const appLifecycle = { onForegroundChange: foregroundChange.addListener };
+  const listener = jest.fn();
+  discovery.setLocalNetworkAccess(access);
+  watchLocalNetworkAccess({ appLifecycle, clock, discovery }, listener);
+  await setImmediate();
+  return { clock, discovery, foregroundChange, listener };
+}
+
+it('reports a denial that comes after the first check timed out', async () => {
+  const { clock, discovery, listener } = await startWatching('unknown');
+
+  discovery.setLocalNetworkAccess('denied');
+  clock.advanceTime(RECHECK_DELAY_MS);
+  await setImmediate();
+
+  expect(listener).toHaveBeenLastCalledWith('denied');
+});
+
+it('reports access that was granted in the system settings', async () => {
+  const { discovery, foregroundChange, listener } =
+    await startWatching('denied');
+
+  discovery.setLocalNetworkAccess('granted');
+  foregroundChange.emit(true);
+  await setImmediate();
+
+  expect(listener).toHaveBeenLastCalledWith('granted');
+});
