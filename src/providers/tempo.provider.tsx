@@ -6,10 +6,16 @@ import { useSensorDemand } from '@/src/hooks/useSensorDemand';
 import { useServices } from '@/src/hooks/useServices';
 import { computeMotionAxes } from '@/src/libs/motion/motion-axes';
 import { connectMicrophone } from '@/src/store/sensor.actions';
-import { reportSwitchTime } from '@/src/store/tempo.actions';
+import {
+  expireTempoEstimate,
+  reportSwitchTime,
+} from '@/src/store/tempo.actions';
 import { useChannelStore } from '@/src/store/useChannelStore';
 import { audioLevelStore, useSensorStore } from '@/src/store/useSensorStore';
+import { useTempoStore } from '@/src/store/useTempoStore';
 import type { Quaternion } from '@/src/types/sensor.type';
+
+const EXPIRY_INTERVAL_MS = 1000;
 
 /** Runs the microphone and the motion sensor while something reads them. */
 export function TempoProvider({ children }: PropsWithChildren) {
@@ -20,6 +26,9 @@ export function TempoProvider({ children }: PropsWithChildren) {
   const isGranted = useMicrophoneAccess(isAudioNeeded);
   const isAudioOn = isAudioNeeded && isGranted && isForeground;
   const isMotionOn = isMotionNeeded && isForeground;
+  const isSourceContinuous = useTempoStore(
+    ({ bpmSource }) => bpmSource === 'mic' || bpmSource === 'midiClock',
+  );
 
   useEffect(
     () => (isAudioOn ? connectMicrophone(microphone, clock) : undefined),
@@ -57,6 +66,15 @@ export function TempoProvider({ children }: PropsWithChildren) {
       }),
     [clock],
   );
+
+  useEffect(() => {
+    if (isSourceContinuous) {
+      return clock.setInterval(
+        () => expireTempoEstimate(clock.getTimeMs()),
+        EXPIRY_INTERVAL_MS,
+      );
+    }
+  }, [clock, isSourceContinuous]);
 
   return children;
 }

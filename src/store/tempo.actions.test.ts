@@ -3,13 +3,14 @@ import { createRecordReader } from '@/src/libs/storage/record-reader';
 import { getBeatPosition } from '@/src/libs/tempo/beat-clock';
 import {
   enterBpm,
+  expireTempoEstimate,
   multiplyBpm,
   nudgeTempo,
   reportMidiClock,
   reportSwitchTime,
   reportTempoEstimate,
   resyncTempo,
-  selectBpmSource,
+  setBpmSource,
   tapTempo,
 } from './tempo.actions';
 import { tempoPersistence, useTempoStore } from './useTempoStore';
@@ -52,7 +53,7 @@ describe('tap tempo', () => {
   });
 
   it('selects the manual source', () => {
-    selectBpmSource('mic');
+    setBpmSource('mic');
 
     tapTempo(1000);
 
@@ -144,7 +145,7 @@ describe('tempo tools', () => {
 });
 
 describe('automatic sources', () => {
-  beforeEach(() => selectBpmSource('mic'));
+  beforeEach(() => setBpmSource('mic'));
 
   it('ignores an estimate with a confidence of 0.6', () => {
     reportTempoEstimate('mic', { bpm: 90, confidence: 0.6, beatTimeMs: 0 }, 0);
@@ -174,6 +175,14 @@ describe('automatic sources', () => {
     expect(getPhaseError(beatTimeMs)).toBeCloseTo(0);
   });
 
+  it('loses its confidence when the source stops reporting', () => {
+    const beatTimeMs = reportMicrophoneBeats(128, 0);
+
+    expireTempoEstimate(beatTimeMs + 4000);
+
+    expect(useTempoStore.getState().confidence).toBe(0);
+  });
+
   it('keeps a halved tempo', () => {
     multiplyBpm(0.5, 0);
 
@@ -192,7 +201,7 @@ describe('automatic sources', () => {
 });
 
 describe('switcher', () => {
-  beforeEach(() => selectBpmSource('switcher'));
+  beforeEach(() => setBpmSource('switcher'));
 
   it('follows cuts on every bar', () => {
     createTimes(0, 1875, 4).forEach(t => reportSwitchTime('manual', t));
@@ -223,7 +232,7 @@ describe('MIDI clock', () => {
   const TICK_MS = 60_000 / 132 / 24;
 
   beforeEach(() => {
-    selectBpmSource('midiClock');
+    setBpmSource('midiClock');
     reportMidiClock('start', 0);
   });
 
@@ -254,7 +263,7 @@ describe('MIDI clock', () => {
 
 it('restores the saved tempo and source', () => {
   enterBpm(97, 0);
-  selectBpmSource('switcher');
+  setBpmSource('switcher');
   const fields = tempoPersistence.serializeFields();
   useTempoStore.setState(useTempoStore.getInitialState());
 

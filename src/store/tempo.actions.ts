@@ -29,12 +29,15 @@ import { useTempoStore } from './useTempoStore';
 
 export const NUDGE_STEP_MS = 20;
 
+/** Two beats at `MIN_BPM`. */
+const ESTIMATE_TIMEOUT_MS = 3000;
+
 export type BpmFactor = 0.5 | 2;
 
 // Outside the store, because it changes 24 times per beat.
 const midiClockTracker = createMidiClockTracker();
 
-export function selectBpmSource(bpmSource: BpmSource): void {
+export function setBpmSource(bpmSource: BpmSource): void {
   if (bpmSource !== useTempoStore.getState().bpmSource) {
     useTempoStore.setState({
       bpmSource,
@@ -46,7 +49,7 @@ export function selectBpmSource(bpmSource: BpmSource): void {
 }
 
 export function enterBpm(bpm: number, timeMs: number): void {
-  selectBpmSource('manual');
+  setBpmSource('manual');
   useTempoStore.setState(({ beatClock }) => ({
     beatClock: changeBpm(beatClock, bpm, timeMs),
   }));
@@ -64,7 +67,7 @@ export function tapTempo(timeMs: number): void {
     ? changeBpm(state.beatClock, 60_000 / grid.periodMs, timeMs)
     : state.beatClock;
   const errorBeats = computePhaseError(clock, grid?.lastTimeMs ?? timeMs, 1);
-  selectBpmSource('manual');
+  setBpmSource('manual');
   useTempoStore.setState({
     tapTimesMs,
     beatClock: shiftBeats(clock, errorBeats),
@@ -118,11 +121,20 @@ export function reportTempoEstimate(
   }
   useTempoStore.setState({
     confidence: estimate.confidence,
+    estimateTimeMs: timeMs,
     beatClock:
       estimate.confidence > CONFIDENCE_THRESHOLD
         ? followEstimate(beatClock, estimate, adjustment, timeMs)
         : beatClock,
   });
+}
+
+/** Clears the confidence of a source that has stopped reporting. The tempo stays. */
+export function expireTempoEstimate(timeMs: number): void {
+  const { confidence, estimateTimeMs } = useTempoStore.getState();
+  if (confidence > 0 && timeMs - estimateTimeMs > ESTIMATE_TIMEOUT_MS) {
+    useTempoStore.setState({ confidence: 0 });
+  }
 }
 
 export function reportMidiClock(

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 import { definePersistence } from '@/src/libs/storage/persistence';
-import { DEFAULT_BPM, MAX_BPM, MIN_BPM } from '@/src/libs/tempo/beat-clock';
+import { DEFAULT_BPM } from '@/src/libs/tempo/beat-clock';
 import {
+  CONFIDENCE_THRESHOLD,
   NO_ADJUSTMENT,
   type TempoAdjustment,
 } from '@/src/libs/tempo/follow-estimate';
+import { bpmSchema } from '@/src/schema/tempo.schema';
 import type { BeatClock } from '@/src/types/beat-clock.type';
 import { BPM_SOURCES, type BpmSource } from '@/src/types/tempo.type';
 
@@ -14,6 +16,7 @@ export interface TempoState {
   bpmSource: BpmSource;
   /** Of the automatic source's latest estimate, 0..1. */
   confidence: number;
+  estimateTimeMs: number;
   adjustment: TempoAdjustment;
   tapTimesMs: number[];
   switchTimesMs: number[];
@@ -23,10 +26,20 @@ export const useTempoStore = create<TempoState>(() => ({
   beatClock: { bpm: DEFAULT_BPM, anchorBeat: 0, anchorTimeMs: 0 },
   bpmSource: 'manual',
   confidence: 0,
+  estimateTimeMs: 0,
   adjustment: NO_ADJUSTMENT,
   tapTimesMs: [],
   switchTimesMs: [],
 }));
+
+export function selectBpmText(state: TempoState): string {
+  return state.beatClock.bpm.toFixed(1);
+}
+
+/** `locked`, or the source that has no usable estimate. */
+export function selectTempoStatus(state: TempoState): BpmSource | 'locked' {
+  return state.confidence > CONFIDENCE_THRESHOLD ? 'locked' : state.bpmSource;
+}
 
 export const tempoPersistence = definePersistence(useTempoStore, {
   key: 'tempo',
@@ -38,9 +51,7 @@ export const tempoPersistence = definePersistence(useTempoStore, {
   restore: (reader, state) => ({
     beatClock: {
       ...state.beatClock,
-      bpm:
-        reader.readValue('bpm', z.number().min(MIN_BPM).max(MAX_BPM)) ??
-        state.beatClock.bpm,
+      bpm: reader.readValue('bpm', bpmSchema) ?? state.beatClock.bpm,
     },
     bpmSource:
       reader.readValue('bpmSource', z.enum(BPM_SOURCES)) ?? state.bpmSource,
