@@ -191,6 +191,22 @@ describe('automatic sources', () => {
     expect(getBpm()).toBe(87);
   });
 
+  it('keeps a resync when the source hears the off-beat', () => {
+    resyncTempo(1000);
+
+    const offBeatTimeMs = reportMicrophoneBeats(120, 1250);
+
+    expect(getPhaseError(offBeatTimeMs + 250)).toBeCloseTo(0);
+  });
+
+  it('forgets a resync when the music changes tempo', () => {
+    resyncTempo(1000);
+
+    const beatTimeMs = reportMicrophoneBeats(140, 1250);
+
+    expect(getPhaseError(beatTimeMs)).toBeCloseTo(0);
+  });
+
   it('keeps a nudge', () => {
     nudgeTempo(40);
 

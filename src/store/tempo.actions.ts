@@ -10,6 +10,7 @@ import {
 import {
   CONFIDENCE_THRESHOLD,
   followEstimate,
+  isSameMusic,
   NO_ADJUSTMENT,
 } from '@/src/libs/tempo/follow-estimate';
 import { createMidiClockTracker } from '@/src/libs/tempo/midi-clock-tracker';
@@ -76,8 +77,9 @@ export function tapTempo(timeMs: number): void {
 
 /** Makes `timeMs` the first beat of a bar. */
 export function resyncTempo(timeMs: number): void {
-  useTempoStore.setState(({ beatClock }) => ({
+  useTempoStore.setState(({ beatClock, bpmSource, adjustment }) => ({
     beatClock: alignToBar(beatClock, timeMs),
+    adjustment: { ...adjustment, isBeatConfirmed: bpmSource === 'mic' },
   }));
 }
 
@@ -122,6 +124,9 @@ export function reportTempoEstimate(
   useTempoStore.setState({
     confidence: estimate.confidence,
     estimateTimeMs: timeMs,
+    adjustment: isSameMusic(beatClock, estimate, adjustment)
+      ? adjustment
+      : { ...adjustment, isBeatConfirmed: false },
     beatClock:
       estimate.confidence > CONFIDENCE_THRESHOLD
         ? followEstimate(beatClock, estimate, adjustment, timeMs)

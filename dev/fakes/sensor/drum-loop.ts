@@ -28,12 +28,15 @@ export const DRUM_PATTERNS = {
   },
 } satisfies Record<string, DrumPattern>;
 
+// Jest's sandbox makes each access to a global slow, and tests render millions of samples.
+const { exp, floor, imul, PI, sin } = Math;
+
 const STEP_GAINS: Record<string, number> = { x: 1, o: 0.4, '.': 0 };
 
 /** Deterministic white noise in -1..1. */
 export function getNoiseSample(sampleIndex: number): number {
-  let hash = Math.imul(sampleIndex ^ (sampleIndex >>> 16), 0x7feb352d);
-  hash = Math.imul(hash ^ (hash >>> 15), 0x846ca68b);
+  let hash = imul(sampleIndex ^ (sampleIndex >>> 16), 0x7feb352d);
+  hash = imul(hash ^ (hash >>> 15), 0x846ca68b);
   return (hash ^ (hash >>> 16)) / 2 ** 31;
 }
 
@@ -51,16 +54,16 @@ export function renderDrumLoop(options: DrumLoopOptions): Float32Array {
   const stepSec = 15 / bpm;
   return new Float32Array(sampleCount).map((_, offset) => {
     const index = startIndex + offset;
-    const step = Math.floor(index / sampleRate / stepSec);
+    const step = floor(index / sampleRate / stepSec);
     const ageSec = index / sampleRate - step * stepSec;
     const getEnvelope = (voice: string, decaySec: number) =>
       STEP_GAINS[voice[step % 16]] *
-      Math.exp(-ageSec / decaySec) *
+      exp(-ageSec / decaySec) *
       (1 - ageSec / stepSec);
     const noise = getNoiseSample(index);
-    const kickCycles = 50 * ageSec + 2 * (1 - Math.exp(-ageSec / 0.015));
-    const kick = Math.sin(2 * Math.PI * kickCycles);
-    const snare = noise + Math.sin(2 * Math.PI * 200 * ageSec);
+    const kickCycles = 50 * ageSec + 2 * (1 - exp(-ageSec / 0.015));
+    const kick = sin(2 * PI * kickCycles);
+    const snare = noise + sin(2 * PI * 200 * ageSec);
     const hat = noise - getNoiseSample(index - 1);
     return (
       0.5 * kick * getEnvelope(pattern.kick, 0.09) +

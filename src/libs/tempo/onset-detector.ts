@@ -8,9 +8,10 @@ const BAND_EDGES_HZ = [
   40, 90, 130, 170, 260, 300, 390, 470, 560, 690, 860, 1050, 1290, 1590, 1940,
   2370, 2930, 3570, 4390, 5400,
 ];
-const KICK_LIMIT_HZ = 400;
-/** The weight of the bands below `KICK_LIMIT_HZ` in `accent`. */
-const KICK_WEIGHT = 2;
+/** Hi-hats often play between the beats, so higher bands count less toward the phase. */
+const ACCENT_WEIGHTS = BAND_EDGES_HZ.map(frequencyHz =>
+  frequencyHz < 2000 ? 1 : 0.2,
+);
 const GAIN_WINDOW_FRAMES = 300;
 const BASELINE_WINDOW_FRAMES = 3.3;
 const MEAN_WINDOW_FRAMES = 30;
@@ -21,7 +22,7 @@ const ABSOLUTE_FLOOR = 1e-5;
 /** The frames in which the analysis window and the baselines fill. */
 const WARM_UP_FRAME_COUNT = 6;
 
-/** `strength` has zero mean. `accent` is the same onset with the kick drum emphasized. */
+/** `strength` has zero mean. `accent` is the same onset weighted for the phase. */
 export type OnsetListener = (strength: number, accent: number) => void;
 
 export interface OnsetDetector {
@@ -82,8 +83,7 @@ export function createOnsetDetector(
       baselines[band] += rise / BASELINE_WINDOW_FRAMES;
       if (rise > 0 && frameCount > WARM_UP_FRAME_COUNT) {
         flux += rise;
-        accent +=
-          BAND_EDGES_HZ[band] < KICK_LIMIT_HZ ? KICK_WEIGHT * rise : rise;
+        accent += ACCENT_WEIGHTS[band] * rise;
       }
     }
     floor = ABSOLUTE_FLOOR + (RELATIVE_FLOOR * magnitudeSum) / bandCount;
