@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { useEffect } from 'react';
-import { setBpmSource } from '@/src/store/tempo.actions';
+import { selectBpmSource } from '@/src/store/tempo.actions';
 import { showNotice } from '@/src/store/useNoticeStore';
 import { useSensorStore } from '@/src/store/useSensorStore';
 import { useTempoStore } from '@/src/store/useTempoStore';
@@ -53,7 +53,7 @@ export function useMicrophoneAccess(isNeeded: boolean): boolean {
 
   useEffect(() => {
     if (isTempoSource && refusal) {
-      setBpmSource('manual');
+      selectBpmSource('manual');
       showRefusalNotice('tempo', refusal, permissions);
     }
   }, [isTempoSource, permissions, refusal]);

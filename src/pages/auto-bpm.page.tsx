@@ -10,7 +10,7 @@ import { ListRow } from '@/src/components/ui/list-row.component';
 import { Page } from '@/src/components/ui/page.component';
 import { SectionHeader } from '@/src/components/ui/section-header.component';
 import { usePermission } from '@/src/hooks/usePermission';
-import { setBpmSource } from '@/src/store/tempo.actions';
+import { selectBpmSource } from '@/src/store/tempo.actions';
 import { useTempoStore } from '@/src/store/useTempoStore';
 import { BPM_SOURCES } from '@/src/types/tempo.type';
 
@@ -33,7 +33,7 @@ export function AutoBpmPage() {
             title={t(`source.${source}.title`)}
             subtitle={t(`source.${source}.hint`)}
             isChecked={source === bpmSource}
-            onPress={() => setBpmSource(source)}
+            onPress={() => selectBpmSource(source)}
           />
         ))}
       </View>

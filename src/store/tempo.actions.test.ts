@@ -10,7 +10,7 @@ import {
   reportSwitchTime,
   reportTempoEstimate,
   resyncTempo,
-  setBpmSource,
+  selectBpmSource,
   tapTempo,
 } from './tempo.actions';
 import { tempoPersistence, useTempoStore } from './useTempoStore';
@@ -53,7 +53,7 @@ describe('tap tempo', () => {
   });
 
   it('selects the manual source', () => {
-    setBpmSource('mic');
+    selectBpmSource('mic');
 
     tapTempo(1000);
 
@@ -145,7 +145,7 @@ describe('tempo tools', () => {
 });
 
 describe('automatic sources', () => {
-  beforeEach(() => setBpmSource('mic'));
+  beforeEach(() => selectBpmSource('mic'));
 
   it('ignores an estimate with a confidence of 0.6', () => {
     reportTempoEstimate('mic', { bpm: 90, confidence: 0.6, beatTimeMs: 0 }, 0);
@@ -217,7 +217,7 @@ describe('automatic sources', () => {
 });
 
 describe('switcher', () => {
-  beforeEach(() => setBpmSource('switcher'));
+  beforeEach(() => selectBpmSource('switcher'));
 
   it('follows cuts on every bar', () => {
     createTimes(0, 1875, 4).forEach(t => reportSwitchTime('manual', t));
@@ -248,7 +248,7 @@ describe('MIDI clock', () => {
   const TICK_MS = 60_000 / 132 / 24;
 
   beforeEach(() => {
-    setBpmSource('midiClock');
+    selectBpmSource('midiClock');
     reportMidiClock('start', 0);
   });
 
@@ -279,7 +279,7 @@ describe('MIDI clock', () => {
 
 it('restores the saved tempo and source', () => {
   enterBpm(97, 0);
-  setBpmSource('switcher');
+  selectBpmSource('switcher');
   const fields = tempoPersistence.serializeFields();
   useTempoStore.setState(useTempoStore.getInitialState());
 

@@ -38,7 +38,7 @@ export type BpmFactor = 0.5 | 2;
 // Outside the store, because it changes 24 times per beat.
 const midiClockTracker = createMidiClockTracker();
 
-export function setBpmSource(bpmSource: BpmSource): void {
+export function selectBpmSource(bpmSource: BpmSource): void {
   if (bpmSource !== useTempoStore.getState().bpmSource) {
     useTempoStore.setState({
       bpmSource,
@@ -50,7 +50,7 @@ export function setBpmSource(bpmSource: BpmSource): void {
 }
 
 export function enterBpm(bpm: number, timeMs: number): void {
-  setBpmSource('manual');
+  selectBpmSource('manual');
   useTempoStore.setState(({ beatClock }) => ({
     beatClock: changeBpm(beatClock, bpm, timeMs),
   }));
@@ -68,7 +68,7 @@ export function tapTempo(timeMs: number): void {
     ? changeBpm(state.beatClock, 60_000 / grid.periodMs, timeMs)
     : state.beatClock;
   const errorBeats = computePhaseError(clock, grid?.lastTimeMs ?? timeMs, 1);
-  setBpmSource('manual');
+  selectBpmSource('manual');
   useTempoStore.setState({
     tapTimesMs,
     beatClock: shiftBeats(clock, errorBeats),

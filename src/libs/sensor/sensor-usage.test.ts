@@ -1,7 +1,7 @@
 import { bassZoomEffect } from '@/src/engine/effects/bass-zoom.effect';
 import { plasmaGenerator } from '@/src/engine/generators/plasma.generator';
 import { createEffect, createLayer } from '@/src/libs/channel/layer';
-import { createGeneratorPlayable } from '@/src/libs/playable/create-playable';
+import { createSliders } from '@/src/libs/slider/slider-ref';
 import type { Layer } from '@/src/types/channel.type';
 import type { SliderRef } from '@/src/types/slider.type';
 import {
@@ -21,8 +21,10 @@ const usesMotion = (layer: Layer) =>
   hasModulationSource(listActiveSliders(layer), 'motion');
 
 it('finds a source on a generator parameter', () => {
-  const playable = createGeneratorPlayable(plasmaGenerator);
-  assignMotion(playable.config.params);
+  const params = createSliders(plasmaGenerator.parameters);
+  const config = { generatorType: plasmaGenerator.type, params };
+  const playable = { id: 'plasma', type: 'generator', config } as const;
+  assignMotion(params);
 
   expect(usesMotion(createLayer({ kind: 'playable', playable }))).toBe(true);
 });
