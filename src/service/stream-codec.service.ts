@@ -92,7 +92,10 @@ async function startDecoding(
   return {
     createFrameSource: () => {
       'worklet';
-      return createTextureSource(decoder, 0);
+      return createTextureSource(decoder, {
+        rotationDeg: 0,
+        isMirrored: false,
+      });
     },
     submitAccessUnit: ({ data, timestampUs }) => {
       const units = splitAtLengths(data);

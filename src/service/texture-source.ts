@@ -1,6 +1,6 @@
 import type { SkImage } from 'react-native-skia';
 import type { VideoDecoder } from '@/modules/beamdeck-native/src/specs/VideoDecoder.nitro';
-import type { FrameSource, RotationDeg } from '@/src/types/frame.type';
+import type { FrameSource, SourceFrame } from '@/src/types/frame.type';
 import { activateGpuContext, importFrame } from './skia-texture.adapter';
 
 type FrameProducer = Pick<VideoDecoder, 'acquireFrame' | 'releaseFrames'>;
@@ -8,7 +8,7 @@ type FrameProducer = Pick<VideoDecoder, 'acquireFrame' | 'releaseFrames'>;
 /** Returns the frames of a native player or decoder as Skia images. */
 export function createTextureSource(
   producer: FrameProducer,
-  rotationDeg: RotationDeg,
+  orientation: Pick<SourceFrame, 'rotationDeg' | 'isMirrored'>,
 ): FrameSource {
   'worklet';
   let image: SkImage | undefined;
@@ -23,7 +23,7 @@ export function createTextureSource(
       const previousImage = image;
       image = importFrame(frame);
       previousImage?.dispose();
-      return { image, rotationDeg, isMirrored: false, isOpaque: true };
+      return { image, ...orientation, isOpaque: true };
     },
     dispose: () => {
       image?.dispose();

@@ -22,7 +22,7 @@ export async function openVideo(
       player.close();
       throw parseMediaError(error);
     });
-  const { width, height, durationSec } = track;
+  const { width, height, durationSec, isMirrored } = track;
   const rotationDeg = track.rotationDeg as RotationDeg;
 
   return {
@@ -33,7 +33,7 @@ export async function openVideo(
     durationSec,
     createFrameSource: () => {
       'worklet';
-      const source = createTextureSource(player, rotationDeg);
+      const source = createTextureSource(player, { rotationDeg, isMirrored });
       const applyPlayback = createPlaybackController(player, durationSec);
       return {
         acquireFrame: request => {
