@@ -1,6 +1,5 @@
 import '@/src/locales/i18n';
-import { createChannel, createEffect } from '@/src/libs/channel/layer';
-import { findEffectDefinition } from '@/src/engine/effects/catalog';
+import { createChannel } from '@/src/libs/channel/layer';
 import type { MidiModulation } from '@/src/types/slider.type';
 import { listControlBindings } from './control-bindings';
 import { useChannelStore } from './useChannelStore';
@@ -19,9 +18,14 @@ function listBindings() {
 
 beforeEach(() => {
   const channel = createChannel();
-  const effect = createEffect(findEffectDefinition('twirl')!);
-  Object.values(effect.params)[0].modulation = KNOB;
-  channel.layer.effects.push(effect);
+  channel.layer.effects.push({
+    id: 'effect',
+    type: 'twirl',
+    category: 'parametric',
+    params: { amount: { value: 0, min: 0, max: 1, modulation: KNOB } },
+    bypass: false,
+    cost: 1,
+  });
   channel.layer.sliders.opacity.modulation = KNOB;
   channel.layer.sliders.hue.modulation = {
     source: 'motion',
@@ -33,7 +37,7 @@ beforeEach(() => {
 it('names each slider that follows a MIDI control, and no other', () => {
   expect(listBindings().map(({ title }) => title)).toEqual([
     'Channel 1 · Opacity',
-    expect.stringMatching(/^Channel 1 · Twirl · \w/),
+    'Channel 1 · Twirl · Amount',
   ]);
 });
 
