@@ -27,7 +27,12 @@ export function createMicrophone(): Microphone {
       iosCategory: 'playAndRecord',
       // Turns off gain control and voice processing, which flatten transients.
       iosMode: 'measurement',
-      iosOptions: ['mixWithOthers', 'defaultToSpeaker', 'allowAirPlay'],
+      iosOptions: [
+        'mixWithOthers',
+        'defaultToSpeaker',
+        'allowAirPlay',
+        'allowBluetoothA2DP',
+      ],
       iosAllowHaptics: true,
     });
     await AudioManager.setAudioSessionActivity(true);
@@ -43,10 +48,10 @@ export function createMicrophone(): Microphone {
     }
   }
 
+  /** The audio session stays active: deactivating it on iOS pauses every AVPlayer. */
   async function stopRecorder(): Promise<void> {
     recorder.clearOnAudioReady();
     await recorder.stop();
-    await AudioManager.setAudioSessionActivity(false);
   }
 
   return {

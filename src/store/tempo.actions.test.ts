@@ -184,9 +184,9 @@ describe('automatic sources', () => {
   });
 
   it('keeps a halved tempo', () => {
-    multiplyBpm(0.5, 0);
+    multiplyBpm(0.5, reportMicrophoneBeats(174, 0));
 
-    reportMicrophoneBeats(174, 1000);
+    reportMicrophoneBeats(174, 4000);
 
     expect(getBpm()).toBe(87);
   });
@@ -206,6 +206,17 @@ describe('automatic sources', () => {
 
     expect(getPhaseError(beatTimeMs)).toBeCloseTo(0);
   });
+
+  it.each([174, 128])(
+    'stops doubling 87 BPM when the source reports %d',
+    bpm => {
+      multiplyBpm(2, reportMicrophoneBeats(87, 0));
+
+      reportMicrophoneBeats(bpm, 6000);
+
+      expect(getBpm()).toBe(bpm);
+    },
+  );
 
   it('keeps a nudge', () => {
     nudgeTempo(40);

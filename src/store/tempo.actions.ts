@@ -10,8 +10,8 @@ import {
 import {
   CONFIDENCE_THRESHOLD,
   followEstimate,
-  isSameMusic,
   NO_ADJUSTMENT,
+  updateAdjustment,
 } from '@/src/libs/tempo/follow-estimate';
 import { createMidiClockTracker } from '@/src/libs/tempo/midi-clock-tracker';
 import { fitPulseTimes } from '@/src/libs/tempo/pulse-grid';
@@ -121,15 +121,14 @@ export function reportTempoEstimate(
   if (source !== bpmSource) {
     return;
   }
+  const nextAdjustment = updateAdjustment(adjustment, beatClock, estimate);
   useTempoStore.setState({
     confidence: estimate.confidence,
     estimateTimeMs: timeMs,
-    adjustment: isSameMusic(beatClock, estimate, adjustment)
-      ? adjustment
-      : { ...adjustment, isBeatConfirmed: false },
+    adjustment: nextAdjustment,
     beatClock:
       estimate.confidence > CONFIDENCE_THRESHOLD
-        ? followEstimate(beatClock, estimate, adjustment, timeMs)
+        ? followEstimate(beatClock, estimate, nextAdjustment, timeMs)
         : beatClock,
   });
 }

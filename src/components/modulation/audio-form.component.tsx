@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { LevelBars } from '@/src/components/tempo/level-bars.component';
 import { Chips } from '@/src/components/ui/chips.component';
 import { SliderRow } from '@/src/components/ui/slider-row.component';
-import { useAudioDemand } from '@/src/hooks/useAudioDemand';
 import {
   AUDIO_BANDS,
   type AudioModulation,
@@ -24,7 +23,6 @@ interface AudioFormProps {
 
 export function AudioForm({ modulation, onChange }: AudioFormProps) {
   const { t } = useTranslation(['modulation', 'tempo']);
-  useAudioDemand(true);
   return (
     <>
       <Chips
@@ -36,7 +34,7 @@ export function AudioForm({ modulation, onChange }: AudioFormProps) {
         value={modulation.audioBand}
         onChange={audioBand => onChange({ ...modulation, audioBand })}
       />
-      <LevelBars />
+      <LevelBars hasLabels={false} />
       <SliderRow
         label={t('audio.gain')}
         spec={GAIN_SPEC}

@@ -7,6 +7,7 @@ import { IconButton } from '@/src/components/ui/icon-button.component';
 import { Sheet } from '@/src/components/ui/sheet.component';
 import { SliderRow } from '@/src/components/ui/slider-row.component';
 import { StatusCard } from '@/src/components/ui/status-card.component';
+import { useAudioDemand } from '@/src/hooks/useAudioDemand';
 import { useSensorStore } from '@/src/store/useSensorStore';
 import type {
   Modulation,
@@ -57,6 +58,7 @@ export function ModulationSheet({
   );
   const { modulation, min, max } = slider;
   const source = modulation?.source ?? 'none';
+  useAudioDemand(source === 'audio');
   // Trying another source and returning restores the settings.
   const modulationsBySource = useRef({ ...DEFAULT_MODULATIONS });
 
@@ -93,7 +95,12 @@ export function ModulationSheet({
       )}
       {modulation ? (
         <>
-          <ModulationPlot sliderKey={sliderKey} spec={spec} slider={slider} />
+          <ModulationPlot
+            key={source}
+            sliderKey={sliderKey}
+            spec={spec}
+            slider={slider}
+          />
           <ModulationForm
             modulation={modulation}
             onChange={nextModulation =>

@@ -13,10 +13,11 @@ import { AUDIO_BANDS, type AudioBand } from '@/src/types/slider.type';
 
 interface LevelBarProps {
   band: AudioBand;
+  hasLabel: boolean;
   levels: SharedValue<BandLevels>;
 }
 
-function LevelBar({ band, levels }: LevelBarProps) {
+function LevelBar({ band, hasLabel, levels }: LevelBarProps) {
   const { t } = useTranslation('tempo');
   const fillStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: `${(levels.get()[band] - 1) * 100}%` }],
@@ -26,15 +27,17 @@ function LevelBar({ band, levels }: LevelBarProps) {
       <View className="h-2 overflow-hidden rounded-full bg-track">
         <Animated.View style={[styles.fill, fillStyle]} />
       </View>
-      <Text numberOfLines={1} className="text-xs text-typography-muted">
-        {t(`band.${band}`)}
-      </Text>
+      {hasLabel && (
+        <Text numberOfLines={1} className="text-xs text-typography-muted">
+          {t(`band.${band}`)}
+        </Text>
+      )}
     </View>
   );
 }
 
 /** The live band levels, with no React render per buffer. */
-export function LevelBars() {
+export function LevelBars({ hasLabels = true }: { hasLabels?: boolean }) {
   const { t } = useTranslation('tempo');
   const levels = useSharedValue(audioLevelStore.getState());
   useEffect(
@@ -49,7 +52,7 @@ export function LevelBars() {
       className="flex-row gap-2 py-2"
     >
       {AUDIO_BANDS.map(band => (
-        <LevelBar key={band} band={band} levels={levels} />
+        <LevelBar key={band} band={band} hasLabel={hasLabels} levels={levels} />
       ))}
     </View>
   );

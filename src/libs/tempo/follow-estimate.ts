@@ -1,11 +1,18 @@
 import { clamp } from '@/src/libs/math/clamp';
 import type { BeatClock } from '@/src/types/beat-clock.type';
 import type { TempoEstimate } from '@/src/types/tempo.type';
-import { changeBpm, computePhaseError, shiftBeats } from './beat-clock';
+import {
+  changeBpm,
+  computePhaseError,
+  MAX_BPM,
+  MIN_BPM,
+  shiftBeats,
+} from './beat-clock';
 
 /** An estimate at or below this confidence is ignored. */
 export const CONFIDENCE_THRESHOLD = 0.6;
-const TEMPO_TOLERANCE = 0.02;
+/** About 2%. */
+const SAME_TEMPO_OCTAVES = 0.03;
 const MAX_CORRECTION_BEATS = 0.125;
 
 /** The performer's corrections to an automatic source. */
@@ -24,16 +31,29 @@ export const NO_ADJUSTMENT: TempoAdjustment = {
   isBeatConfirmed: false,
 };
 
-/** A lost beat or another tempo means other music, to which a resync does not apply. */
-export function isSameMusic(
+/** Drops the corrections that were made for music that is no longer playing. */
+export function updateAdjustment(
+  adjustment: TempoAdjustment,
   clock: BeatClock,
   estimate: TempoEstimate,
-  { bpmFactor }: TempoAdjustment,
-): boolean {
-  return (
-    estimate.confidence > CONFIDENCE_THRESHOLD &&
-    Math.abs((estimate.bpm * bpmFactor) / clock.bpm - 1) < TEMPO_TOLERANCE
-  );
+): TempoAdjustment {
+  if (estimate.confidence <= CONFIDENCE_THRESHOLD) {
+    return { ...adjustment, isBeatConfirmed: false };
+  }
+  const computeOctaveDistance = (bpm: number) =>
+    Math.abs(Math.log2(bpm / clock.bpm));
+  const adjustedBpm = estimate.bpm * adjustment.bpmFactor;
+  const isFactorValid =
+    Math.round(adjustedBpm) >= MIN_BPM &&
+    Math.round(adjustedBpm) <= MAX_BPM &&
+    computeOctaveDistance(adjustedBpm) < computeOctaveDistance(estimate.bpm);
+  return {
+    leadMs: adjustment.leadMs,
+    bpmFactor: isFactorValid ? adjustment.bpmFactor : 1,
+    isBeatConfirmed:
+      adjustment.isBeatConfirmed &&
+      computeOctaveDistance(adjustedBpm) < SAME_TEMPO_OCTAVES,
+  };
 }
 
 /** Takes the estimate's tempo at `timeMs` and moves a bounded step toward its phase. */
