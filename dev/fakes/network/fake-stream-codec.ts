@@ -7,7 +7,7 @@ import type {
 import { createPayloadEncoder, unwrapPayload } from './fake-encoder';
 import { createThumbnailSink, THUMBNAIL_INFO } from './thumbnail-frames';
 
-function createDecoding(): StreamDecoding {
+function createDecoding(onClose: () => void): StreamDecoding {
   let newestPayload: Uint8Array | null = null;
 
   function createFrameSource(): FrameSource {
@@ -39,6 +39,7 @@ function createDecoding(): StreamDecoding {
     },
     close: () => {
       newestPayload = null;
+      onClose();
     },
   };
 }
@@ -46,6 +47,7 @@ function createDecoding(): StreamDecoding {
 /** Carries small uncompressed frames where a phone carries H.264. */
 export function createFakeStreamCodec() {
   const encodings = new Set<object>();
+  const decodings = new Set<StreamDecoding>();
   const streamCodec: StreamCodec = {
     async startEncoding(_format, listener) {
       const encoder = createPayloadEncoder(listener);
@@ -56,7 +58,15 @@ export function createFakeStreamCodec() {
         close: () => encodings.delete(encoder),
       };
     },
-    startDecoding: async () => createDecoding(),
+    async startDecoding() {
+      const decoding = createDecoding(() => decodings.delete(decoding));
+      decodings.add(decoding);
+      return decoding;
+    },
   };
-  return { streamCodec, getEncoderCount: () => encodings.size };
+  return {
+    streamCodec,
+    getEncoderCount: () => encodings.size,
+    getDecoderCount: () => decodings.size,
+  };
 }

@@ -28,7 +28,8 @@ interface FakeViewer {
 
 export function createNetworkFakes({ services: { clock } }: CoreFakes) {
   const network = createFakeTcpNetwork(clock);
-  const { streamCodec, getEncoderCount } = createFakeStreamCodec();
+  const { streamCodec, getEncoderCount, getDecoderCount } =
+    createFakeStreamCodec();
   const { ndi, controls: ndiControls } = createFakeNdi();
   const peer = createFakePeer(clock, network, fakeDiscovery, () =>
     drawRings(clock.getTimeMs(), FAKE_PEER.centerColor),
@@ -102,6 +103,8 @@ export function createNetworkFakes({ services: { clock } }: CoreFakes) {
     getViewerStatus: (kind: ViewerKind) => viewers.get(kind)?.status,
     getViewerColor: (kind: ViewerKind) => viewers.get(kind)?.centerColor,
     getEncoderCount,
+    getDecoderCount,
+    getSocketCount: () => network.countOpenSockets(LOCAL_ADDRESS),
     setIsOnline: (isOnline: boolean) =>
       network.setIsReachable(LOCAL_ADDRESS, isOnline),
   };
