@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 interface Fiber {
-  type: { name?: string } | string | null;
+  /** `render` is the function of a `forwardRef` component. */
+  type: { name?: string; render?: { name: string } };
   flags: number;
   child: Fiber | null;
   sibling: Fiber | null;
@@ -29,8 +30,7 @@ export async function installRenderLog(page: Page): Promise<void> {
       }
       for (let fiber = parent.child; fiber; fiber = fiber.sibling) {
         if (fiber.flags & PERFORMED_WORK_FLAG) {
-          const { type } = fiber;
-          const name = typeof type === 'string' ? type : type?.name;
+          const { name } = fiber.type.render ?? fiber.type;
           window.renderedRootNames.push(name ?? 'anonymous');
         } else {
           visitChildren(fiber);
