@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 interface Fiber {
-  /** `render` is the function of a `forwardRef` component. */
-  type: { name?: string; render?: { name: string } };
+  type: { name?: string } | null;
+  memoizedProps: { name?: string } | null;
   flags: number;
   child: Fiber | null;
   sibling: Fiber | null;
@@ -11,29 +11,36 @@ interface Fiber {
 
 declare global {
   interface Window {
-    renderedRootNames: string[];
+    renderedPaths: string[];
   }
 }
 
+/** It follows the measured frame rate, which depends on the machine's load. */
+const LOAD_DEPENDENT_NAME = 'HealthBadges';
+
 /**
- * Logs the outermost component of each subtree that React renders, through the
- * hook that React's developer tools use. Call it before `launchApp`.
+ * Logs the path to the outermost component of each subtree that React renders,
+ * through the hook that React's developer tools use. A path segment is a
+ * component's name and its `name` prop, as in `ChannelSlider:opacity`. Call it
+ * before `launchApp`.
  */
 export async function installRenderLog(page: Page): Promise<void> {
   await page.addInitScript(() => {
     const PERFORMED_WORK_FLAG = 1;
-    window.renderedRootNames = [];
+    window.renderedPaths = [];
 
-    function visitChildren(parent: Fiber) {
+    function visitChildren(parent: Fiber, parentPath: string) {
       if (parent.child === parent.alternate?.child) {
         return;
       }
       for (let fiber = parent.child; fiber; fiber = fiber.sibling) {
+        const path = fiber.type?.name
+          ? `${parentPath}/${fiber.type.name}:${fiber.memoizedProps?.name ?? ''}`
+          : parentPath;
         if (fiber.flags & PERFORMED_WORK_FLAG) {
-          const { name } = fiber.type.render ?? fiber.type;
-          window.renderedRootNames.push(name ?? 'anonymous');
+          window.renderedPaths.push(path);
         } else {
-          visitChildren(fiber);
+          visitChildren(fiber, path);
         }
       }
     }
@@ -44,18 +51,17 @@ export async function installRenderLog(page: Page): Promise<void> {
         supportsFiber: true,
         inject: () => 1,
         onCommitFiberRoot: (_id: number, root: { current: Fiber }) =>
-          visitChildren(root.current),
+          visitChildren(root.current, ''),
         onCommitFiberUnmount: () => {},
       },
     });
   });
 }
 
-/** It follows the measured frame rate, which depends on the machine's load. */
-const LOAD_DEPENDENT_NAME = 'HealthBadges';
-
-/** Returns the distinct names that were logged since the last call. */
+/** Returns the distinct paths that were logged since the last call. */
 export async function drainRenderLog(page: Page): Promise<string[]> {
-  const names = await page.evaluate(() => window.renderedRootNames.splice(0));
-  return [...new Set(names)].filter(name => name !== LOAD_DEPENDENT_NAME);
+  const paths = await page.evaluate(() => window.renderedPaths.splice(0));
+  return [...new Set(paths)].filter(
+    path => !path.includes(LOAD_DEPENDENT_NAME),
+  );
 }

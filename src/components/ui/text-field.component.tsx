@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { Text, TextInput, View, type TextInputProps } from 'react-native';
 import colors from '@/src/libs/theme/colors.json';
 
@@ -7,6 +7,7 @@ interface TextFieldProps extends TextInputProps {
   /** Shown below the field, in place of `hint`. */
   error?: string;
   hint?: string;
+  ref?: Ref<TextInput>;
 }
 
 export function TextField({
