@@ -21,6 +21,8 @@ export default defineConfig({
   projects: [
     { name: 'acceptance', testDir: 'test/acceptance' },
     { name: 'screenshots', testDir: 'test/screenshots' },
+    { name: 'soak', testDir: 'bench/soak' },
+    { name: 'interface', testDir: 'bench/interface' },
   ],
   webServer: {
     command: `npm run dev -- --port ${port} --no-interactive`,
