@@ -1,4 +1,5 @@
 import type { EffectDefinition } from '@/src/types/effect-definition.type';
+import { buildHueRotationMatrix } from './color-matrix';
 import { defineAngle } from './parameter-specs';
 
 export const hueRotateEffect: EffectDefinition = {
@@ -11,12 +12,10 @@ export const hueRotateEffect: EffectDefinition = {
   neutralValues: { angle: 0 },
   parameters: { angle: defineAngle(120) },
   stage: {
-    kind: 'shader',
-    sksl: `
-      half4 main(float2 uv) {
-        half4 color = source.eval(uv);
-        return toPremultiplied(rotateHue(getStraightRgb(color), angle / 360.0), color.a);
-      }
-    `,
+    kind: 'colorMatrix',
+    buildMatrix: ({ angle }) => {
+      'worklet';
+      return buildHueRotationMatrix(angle);
+    },
   },
 };

@@ -35,7 +35,7 @@ export function defineRate(defaultValue: number, max: number): ParameterSpec {
   return { min: -max, max, defaultValue, unit: 'decimal', isRate: true };
 }
 
-/** Events per beat, from one per bar to 8. Shaders pass it through `snapToPowerOfTwo`. */
+/** Events per beat, from one per bar to 8. Shaders snap a modulated value with `snapToPowerOfTwo`. */
 export function defineBeatRate(defaultValue: number): ParameterSpec {
-  return defineFactor(defaultValue, 0.25, 8);
+  return { ...defineFactor(defaultValue, 0.25, 8), stepCount: 5 };
 }

@@ -28,7 +28,9 @@ export const strobeEffect: EffectDefinition = {
         float flashesPerBeat = requestedPerBeat / exp2(max(ceil(log2(excess) - 0.0001), 0.0));
         bool isFlashing = fract(beat * flashesPerBeat) < mix(0.1, 0.9, duration);
         half4 color = source.eval(uv);
-        return half4(isFlashing ? mix(color.rgb, color.aaa, white) : color.rgb * (1.0 - dimming), color.a);
+        // The flash overexposes the picture first, and is pure white only at the maximum.
+        half3 flash = min(color.rgb * (1.0 + 4.0 * white) + pow(white, 4.0) * color.a, color.a);
+        return half4(isFlashing ? flash : color.rgb * (1.0 - dimming), color.a);
       }
     `,
   },
