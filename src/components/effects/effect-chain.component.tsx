@@ -1,33 +1,22 @@
-import { useMemo, useState, type ComponentProps } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
 import { NestedReorderableList } from 'react-native-reorderable-list';
 import { Button } from '@/src/components/ui/button.component';
 import { SectionHeader } from '@/src/components/ui/section-header.component';
 import { useChannelEffects } from '@/src/hooks/useChannelEffects';
+import { useReorderPanGesture } from '@/src/hooks/useReorderPanGesture';
 import { useServices } from '@/src/hooks/useServices';
 import { moveEffect } from '@/src/store/effect.actions';
 import { EffectEditorSheet } from './effect-editor-sheet.component';
-import { DRAG_HANDLE_WIDTH, EffectRow } from './effect-row.component';
+import { EffectRow } from './effect-row.component';
 import { EffectSheet } from './effect-sheet.component';
-
-type ListPanGesture = ComponentProps<
-  typeof NestedReorderableList
->['panGesture'];
-
-/** Begins on the handles only, so the rest of a row scrolls the panel. */
-function createHandlePanGesture(): ListPanGesture {
-  const gesture = Gesture.Pan().hitSlop({ left: 0, width: DRAG_HANDLE_WIDTH });
-  // The list needs the builder API, but names its type as gesture-handler 2 did.
-  return gesture as unknown as ListPanGesture;
-}
 
 export function EffectChain({ channelId }: { channelId: string }) {
   const { t } = useTranslation('effects');
   const { haptics } = useServices();
   const effects = useChannelEffects(channelId);
-  const panGesture = useMemo(createHandlePanGesture, []);
+  const panGesture = useReorderPanGesture();
   const [isEditorOpen, setIsEditorOpen] = useState(false);
   const [openEffectId, setOpenEffectId] = useState<string | null>(null);
   const openEffectIndex = effects.findIndex(({ id }) => id === openEffectId);
@@ -44,6 +33,8 @@ export function EffectChain({ channelId }: { channelId: string }) {
           data={effects}
           keyExtractor={effect => effect.id}
           scrollEnabled={false}
+          // A lifted row is wider than the list.
+          style={{ overflow: 'visible' }}
           initialNumToRender={effects.length}
           panGesture={panGesture}
           onReorder={({ from, to }) => {

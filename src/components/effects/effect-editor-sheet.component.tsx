@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { EngineView } from '@/src/components/engine/engine-view.component';
+import { MicrophoneNotice } from '@/src/components/tempo/microphone-notice.component';
 import { ComputeMeter } from '@/src/components/ui/compute-meter.component';
 import { Sheet } from '@/src/components/ui/sheet.component';
 import { SubTabs } from '@/src/components/ui/sub-tabs.component';
@@ -99,7 +100,12 @@ export function EffectEditorSheet({
           definition => definition.category === category,
         )}
         minTileWidth={120}
-        header={<View className="pt-3">{hint}</View>}
+        header={
+          <View className="pt-3">
+            {category === 'audio' && <MicrophoneNotice className="mb-3" />}
+            {hint}
+          </View>
+        }
         renderTile={definition => (
           <EffectTile channelId={channelId} definition={definition} />
         )}

@@ -1,16 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
-import { useReorderableDrag } from 'react-native-reorderable-list';
+import { DragHandle } from '@/src/components/ui/drag-handle.component';
 import { Icon } from '@/src/components/ui/icon.component';
 import { Switch } from '@/src/components/ui/switch.component';
 import { findEffectDefinition } from '@/src/engine/effects/catalog';
-import { useServices } from '@/src/hooks/useServices';
 import { getEffectName } from '@/src/libs/effect/effect-names';
 import { moveEffect, toggleEffectBypass } from '@/src/store/effect.actions';
 import type { Effect } from '@/src/types/effect.type';
-
-/** Matches the handle's `w-11`. */
-export const DRAG_HANDLE_WIDTH = 44;
 
 interface EffectRowProps {
   effect: Effect;
@@ -20,8 +16,6 @@ interface EffectRowProps {
 
 export function EffectRow({ effect, effectIndex, onOpen }: EffectRowProps) {
   const { t } = useTranslation('effects');
-  const { haptics } = useServices();
-  const startDrag = useReorderableDrag();
   const isKnown = findEffectDefinition(effect.type) !== undefined;
   const isActive = isKnown && !effect.bypass;
   const isModulated = Object.values(effect.params).some(
@@ -40,30 +34,13 @@ export function EffectRow({ effect, effectIndex, onOpen }: EffectRowProps) {
       <View
         className={`flex-row items-center rounded-xl pr-3 ${isActive ? 'bg-surface-raised' : 'bg-surface-raised/50'}`}
       >
-        <Pressable
-          aria-hidden
-          testID={`effect-handle-${effectIndex}`}
-          onPressIn={() => {
-            haptics.playFeedback('lift');
-            startDrag();
-          }}
-          className="w-11 items-center justify-center self-stretch"
-        >
-          <Icon name="drag-vertical" color="typography-muted" />
-        </Pressable>
+        <DragHandle
+          name={name}
+          onMove={offset => moveEffect(effect.id, effectIndex + offset)}
+        />
         <Pressable
           role="button"
           aria-label={`${name}, ${subtitle}`}
-          accessibilityActions={[
-            { name: 'moveEarlier', label: t('chain.moveEarlier') },
-            { name: 'moveLater', label: t('chain.moveLater') },
-          ]}
-          onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-            moveEffect(
-              effect.id,
-              effectIndex + (actionName === 'moveEarlier' ? -1 : 1),
-            )
-          }
           onPress={onOpen}
           className="min-h-[52px] flex-1 flex-row items-center gap-2 py-1.5 pr-3 active:opacity-60"
         >

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { NoteLearnRow } from '@/src/components/midi/note-learn-row.component';
+import { MicrophoneNotice } from '@/src/components/tempo/microphone-notice.component';
 import { IconButton } from '@/src/components/ui/icon-button.component';
 import { Sheet } from '@/src/components/ui/sheet.component';
 import { StatusCard } from '@/src/components/ui/status-card.component';
@@ -80,6 +81,7 @@ export function EffectSheet({
     >
       {definition ? (
         <>
+          {effect.category === 'audio' && <MicrophoneNotice />}
           <ParameterSliders
             ownerId={effect.id}
             specs={definition.parameters}

@@ -1,12 +1,14 @@
-import { useState, type ComponentType } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ParameterSliders } from '@/src/components/effects/parameter-sliders.component';
 import type { IconName } from '@/src/components/ui/icon.component';
 import { ListRow } from '@/src/components/ui/list-row.component';
+import { RoundButton } from '@/src/components/ui/round-button.component';
 import { StatusCard } from '@/src/components/ui/status-card.component';
 import { findGeneratorDefinition } from '@/src/engine/generators/catalog';
 import { formatCountdown } from '@/src/libs/playable/countdown';
-import { updatePlayable } from '@/src/store/channel.actions';
+import { restartChannel, updatePlayable } from '@/src/store/channel.actions';
 import { updateGeneratorSlider } from '@/src/store/effect.actions';
 import { findChannel, useChannelStore } from '@/src/store/useChannelStore';
 import type { PlayableOfType } from '@/src/types/playable.type';
@@ -20,6 +22,7 @@ interface EditRowProps<Config> {
   icon: IconName;
   title: string;
   subtitle: string;
+  right?: ReactNode;
   FormSheet: ComponentType<PlayableSheetProps<Config>>;
   config: Config;
   onChange: (config: Config) => void;
@@ -39,7 +42,7 @@ function EditRow<Config>({
       <ListRow
         {...rowProps}
         isInset={false}
-        hasChevron
+        hasChevron={!rowProps.right}
         onPress={() => setIsOpen(true)}
       />
       <FormSheet
@@ -65,6 +68,7 @@ function GeneratorControls({ channelId, playable }: GeneratorControlsProps) {
   const { t } = useTranslation('playables');
   const definition = findGeneratorDefinition(playable.config.generatorType);
   return definition ? (
+<View className="mb-2 border-b border-surface-raised pb-1">
     <ParameterSliders
       ownerId={playable.id}
       specs={definition.parameters}
@@ -72,7 +76,7 @@ function GeneratorControls({ channelId, playable }: GeneratorControlsProps) {
       onChange={(parameterName, spec, patch) =>
         updateGeneratorSlider(channelId, parameterName, spec, patch)
       }
-    />
+    /></View>
   ) : (
     <StatusCard
       icon="help-circle-outline"
@@ -144,6 +148,7 @@ export function PlayableControls({ channelId }: { channelId: string }) {
           subtitle={t(`countdown.summaries.${endAction}`, {
             duration: formatCountdown(durationSec, durationSec),
           })}
+          right={<RoundButton icon="restart" label={t('countdown.restart')} onPress={() => restartChannel(channelId)} />}
           FormSheet={CountdownSheet}
           config={playable.config}
           onChange={config =>

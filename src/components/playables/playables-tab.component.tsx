@@ -10,6 +10,7 @@ import { Sheet } from '@/src/components/ui/sheet.component';
 import { Tile } from '@/src/components/ui/tile.component';
 import { GENERATOR_DEFINITIONS } from '@/src/engine/generators/catalog';
 import { useLoadSource } from '@/src/hooks/useLoadSource';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import { PLAYABLE_COSTS } from '@/src/libs/budget/budget';
 import { getGeneratorName } from '@/src/libs/effect/effect-names';
 import { createId } from '@/src/libs/identifier/create-id';
@@ -31,6 +32,7 @@ type FormType = (typeof ROWS)[number]['type'];
 
 export function PlayablesTab() {
   const { t } = useTranslation('playables');
+  const { isLandscape, isTablet } = useScreenLayout();
   const loadSource = useLoadSource();
   const [openForm, setOpenForm] = useState<FormType | null>(null);
   const closeForm = () => setOpenForm(null);
@@ -44,16 +46,17 @@ export function PlayablesTab() {
 
   const header = (
     <View>
+<View className="flex-row flex-wrap">
       {ROWS.map(({ type, icon }) => (
+<View key={type} className={isLandscape || isTablet ? 'w-1/2' : 'w-full'}>
         <ListRow
-          key={type}
           icon={icon}
           title={t(`${type}.title`)}
           subtitle={t(`${type}.subtitle`, { cost: PLAYABLE_COSTS[type] })}
           hasChevron
           onPress={() => setOpenForm(type)}
-        />
-      ))}
+        /></View>
+      ))}</View>
       <SectionHeader title={t('generators.title')} />
     </View>
   );
