@@ -1,0 +1,70 @@
+import { advanceTime, launchApp, test } from '@/test/support/app';
+import {
+  createPlayableChannel,
+  openPlayableForm,
+  openPlayables,
+} from '@/test/support/playables';
+import { captureScreen } from '@/test/support/screenshots';
+
+test('playables', async ({ page }) => {
+  await launchApp(page);
+  await openPlayables(page);
+  await advanceTime(page, 600, 40);
+  await captureScreen(page, 'playables');
+
+  await page.getByRole('button', { name: 'Countdown, ' }).tap();
+  await page.getByLabel('Seconds').fill('75');
+  await page.getByRole('button', { name: 'Start countdown' }).tap();
+  await captureScreen(page, 'countdown-form-error');
+  await page.getByRole('button', { name: 'Close' }).tap();
+
+  await page.getByRole('button', { name: 'Text, ' }).tap();
+  await page.getByLabel('Your text').fill('Zoë & Андрей\nlive à Köln');
+  await page.getByRole('radio', { name: 'Script' }).tap();
+  await page.getByRole('radio', { name: 'Yellow' }).tap();
+  await page.getByRole('button', { name: 'Load text' }).tap();
+  await page.getByRole('button', { name: /^Edit text/ }).tap();
+  await captureScreen(page, 'text-form');
+  await page.getByRole('button', { name: 'Close' }).tap();
+
+  await openPlayableForm(page, 'Countdown');
+  await page.getByLabel('Minutes').fill('5');
+  await page.getByLabel('Seconds').fill('0');
+  await page.getByRole('radio', { name: 'Neon' }).tap();
+  await page.getByRole('button', { name: 'Start countdown' }).tap();
+  await captureScreen(page, 'countdown-controls');
+
+  await openPlayables(page);
+  await page.getByRole('button', { name: 'Plasma' }).tap();
+  await captureScreen(page, 'generator-controls');
+});
+
+test('camera states', async ({ page }) => {
+  const channels = (['back', 'front'] as const).map(position =>
+    createPlayableChannel({
+      id: position,
+      type: 'camera',
+      config: { position },
+    }),
+  );
+  await launchApp(page, { channels, selectedChannelId: channels[0].id });
+  await captureScreen(page, 'camera-displaced');
+
+  await page.evaluate(() =>
+    window.preview.permissions.changePermission('camera', 'denied'),
+  );
+  await captureScreen(page, 'camera-denied');
+
+  await openPlayableForm(page, 'Camera');
+  await captureScreen(page, 'camera-form-denied');
+});
+
+test('network input states', async ({ page }) => {
+  const config = { peerId: null, name: 'Stage tablet', host: '192.0.2.7', port: 9000 };
+  await launchApp(page, { channels: [createPlayableChannel({ id: 'network', type: 'network', config })] });
+  await advanceTime(page, 6000, 500);
+  await captureScreen(page, 'network-input-reconnecting');
+
+  await page.getByRole('button', { name: /^Change sender/ }).tap();
+  await captureScreen(page, 'network-input-change');
+});
