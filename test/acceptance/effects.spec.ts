@@ -87,7 +87,8 @@ test('dragging an effect changes the processing order', async ({ page }) => {
     .getByRole('button', { name: 'Add effect' })
     .scrollIntoViewIfNeeded();
 
-  await liftAndDrop(page.getByRole('button', { name: 'Reorder Invert' }),
+  await liftAndDrop(
+    page.getByRole('button', { name: 'Reorder Invert' }),
     await getPoint(page.getByRole('button', { name: 'Reorder Sepia' }), 0.5, 0),
   );
 

@@ -38,7 +38,9 @@ test('text is refused while empty, then loads and is edited live', async ({
   await pollMasterPixel(page).toEqual([255, 122, 26]);
 });
 
-test('a countdown hides at its end and returns on a restart', async ({ page }) => {
+test('a countdown hides at its end and returns on a restart', async ({
+  page,
+}) => {
   await launchApp(page);
   await advanceTime(page, 0);
   const isTextShown = async () =>

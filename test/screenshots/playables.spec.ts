@@ -60,8 +60,17 @@ test('camera states', async ({ page }) => {
 });
 
 test('network input states', async ({ page }) => {
-  const config = { peerId: null, name: 'Stage tablet', host: '192.0.2.7', port: 9000 };
-  await launchApp(page, { channels: [createPlayableChannel({ id: 'network', type: 'network', config })] });
+  const config = {
+    peerId: null,
+    name: 'Stage tablet',
+    host: '192.0.2.7',
+    port: 9000,
+  };
+  await launchApp(page, {
+    channels: [
+      createPlayableChannel({ id: 'network', type: 'network', config }),
+    ],
+  });
   await advanceTime(page, 6000, 500);
   await captureScreen(page, 'network-input-reconnecting');
 

@@ -68,15 +68,16 @@ function GeneratorControls({ channelId, playable }: GeneratorControlsProps) {
   const { t } = useTranslation('playables');
   const definition = findGeneratorDefinition(playable.config.generatorType);
   return definition ? (
-<View className="mb-2 border-b border-surface-raised pb-1">
-    <ParameterSliders
-      ownerId={playable.id}
-      specs={definition.parameters}
-      sliders={playable.config.params}
-      onChange={(parameterName, spec, patch) =>
-        updateGeneratorSlider(channelId, parameterName, spec, patch)
-      }
-    /></View>
+    <View className="mb-2 border-b border-surface-raised pb-1">
+      <ParameterSliders
+        ownerId={playable.id}
+        specs={definition.parameters}
+        sliders={playable.config.params}
+        onChange={(parameterName, spec, patch) =>
+          updateGeneratorSlider(channelId, parameterName, spec, patch)
+        }
+      />
+    </View>
   ) : (
     <StatusCard
       icon="help-circle-outline"
@@ -148,7 +149,13 @@ export function PlayableControls({ channelId }: { channelId: string }) {
           subtitle={t(`countdown.summaries.${endAction}`, {
             duration: formatCountdown(durationSec, durationSec),
           })}
-          right={<RoundButton icon="restart" label={t('countdown.restart')} onPress={() => restartChannel(channelId)} />}
+          right={
+            <RoundButton
+              icon="restart"
+              label={t('countdown.restart')}
+              onPress={() => restartChannel(channelId)}
+            />
+          }
           FormSheet={CountdownSheet}
           config={playable.config}
           onChange={config =>

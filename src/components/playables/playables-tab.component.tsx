@@ -46,17 +46,22 @@ export function PlayablesTab() {
 
   const header = (
     <View>
-<View className="flex-row flex-wrap">
-      {ROWS.map(({ type, icon }) => (
-<View key={type} className={isLandscape || isTablet ? 'w-1/2' : 'w-full'}>
-        <ListRow
-          icon={icon}
-          title={t(`${type}.title`)}
-          subtitle={t(`${type}.subtitle`, { cost: PLAYABLE_COSTS[type] })}
-          hasChevron
-          onPress={() => setOpenForm(type)}
-        /></View>
-      ))}</View>
+      <View className="flex-row flex-wrap">
+        {ROWS.map(({ type, icon }) => (
+          <View
+            key={type}
+            className={isLandscape || isTablet ? 'w-1/2' : 'w-full'}
+          >
+            <ListRow
+              icon={icon}
+              title={t(`${type}.title`)}
+              subtitle={t(`${type}.subtitle`, { cost: PLAYABLE_COSTS[type] })}
+              hasChevron
+              onPress={() => setOpenForm(type)}
+            />
+          </View>
+        ))}
+      </View>
       <SectionHeader title={t('generators.title')} />
     </View>
   );
