@@ -55,7 +55,7 @@ test('a light follows a MIDI control until the blackout', async ({ page }) => {
 
   await sendMidi(page, [0xb0, 20, 32]);
   await expectNodeChannels(page, [64, 255, 255]);
-  await page.getByRole('button', { name: 'Blackout', exact: true }).tap();
+  await page.getByRole('switch', { name: 'Blackout', exact: true }).tap();
 
   await expectNodeChannels(page, [0, 0, 0]);
 });
