@@ -27,7 +27,9 @@ export type ShaderInput = 'audio' | 'beat' | 'previousFrame';
  * over the frame, y down, and colours are premultiplied. The engine declares
  * `uniform float aspect` (width / height), the parameters, the `inputs`, the
  * functions of `SHADER_LIBRARY` and, for effects, `uniform shader source`, which
- * is evaluated in the same coordinates and is transparent outside 0..1.
+ * is evaluated in the same coordinates and is transparent outside 0..1. The
+ * engine joins a chain into one program: it assumes that `source.eval(uv)` and
+ * `source.eval(reflectUv(…))` are inside the frame, so `uv` must not be assigned.
  */
 export interface ShaderStage {
   kind: 'shader';

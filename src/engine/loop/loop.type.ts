@@ -69,6 +69,11 @@ export interface SinkSlot {
   outputVersion: number;
 }
 
+export interface WarmUpChain {
+  layer: Layer;
+  neutralStageIds: string[];
+}
+
 /** All the state of the render loop. It exists only on the UI runtime. */
 export interface Loop {
   options: LoopOptions;
@@ -93,8 +98,8 @@ export interface Loop {
   views: Map<number, ViewSlot>;
   sinks: Map<number, SinkSlot>;
   thumbnailRequests: { requestId: number; channelId: string }[];
-  /** Layers whose GPU programs are compiled ahead of use, one per frame. */
-  warmUpQueue: Layer[];
+  /** Chains whose GPU programs are compiled ahead of use, one per frame. */
+  warmUpQueue: WarmUpChain[];
   warmedChainKeys: Set<string>;
   render: RenderContext;
   mix: MixCache;

@@ -119,7 +119,10 @@ function renderFrame(loop: Loop, scene: SceneSnapshot, plan: FramePlan): void {
     compositeSize ?? scaleOutputSize(outputSize, MAX_THUMBNAIL_WIDTH_PX);
   const frames = acquireFrames(loop, plan.playbacks, layerSize);
   loop.channels = plan.channels.map(channel =>
-    createChannelDraw({ frames, disabledLoadIds, timeMs }, channel),
+    createChannelDraw(
+      { frames, disabledLoadIds, timeMs, aspect: render.aspect },
+      channel,
+    ),
   );
 
   const mixImage = updateMix(loop, scene, compositeSize);

@@ -10,7 +10,7 @@ import {
   processesMix,
 } from '../plan/preview-draws';
 import { drawScaledImage } from '../render/draw-image';
-import { createUprightFrame } from '../render/frame-shader';
+import { createUprightFrame } from '../render/chain-shader';
 import { trackTemporary } from '../render/render-context';
 import { renderChannels, renderLayer } from '../render/render-preview';
 import { scaleOutputSize } from './composite-size';

@@ -1,71 +1,93 @@
 import type { Layer } from '@/src/types/channel.type';
+import { createLayerDraw } from '../plan/channel-draws';
 import { evaluateHiddenLayer } from '../plan/evaluate-frame';
-import { selectNeutralEffectIds } from '../plan/neutral-effects';
+import { selectNeutralStageIds } from '../plan/neutral-stages';
+import { createUprightFrame } from '../render/chain-shader';
 import { drawLayer } from '../render/draw-layer';
-import { createUprightFrame } from '../render/frame-shader';
 import { beginTarget, trackTemporary } from '../render/render-context';
-import type { Loop } from './loop.type';
+import type { Loop, WarmUpChain } from './loop.type';
 
+const WARM_UP_ID = 'warm-up';
 const WARM_UP_SIZE = { width: 16, height: 9 };
 
-/** Layers with equal keys use the same GPU programs. */
-function buildChainKey({ source, blendMode, effects }: Layer): string {
+/** Chains with equal keys use the same GPU programs. */
+function buildChainKey({ layer, neutralStageIds }: WarmUpChain): string {
   'worklet';
+  const { source, blendMode, effects } = layer;
   const generatorType =
     source.kind === 'playable' && source.playable.type === 'generator'
       ? source.playable.config.generatorType
       : '';
   const effectTypes = effects
-    .filter(effect => !effect.bypass)
+    .filter(({ id, bypass }) => !bypass && !neutralStageIds.includes(id))
     .map(effect => effect.type);
-  return [blendMode, generatorType, ...effectTypes].join();
+  const omittedLookStageIds = neutralStageIds.filter(
+    stageId => !effects.some(effect => effect.id === stageId),
+  );
+  return [blendMode, generatorType, effectTypes, omittedLookStageIds].join('/');
 }
 
-/** Queues the chains of `layers` that have not been compiled, with and without their neutral effects. */
+/** Queues the chains of `layers` that have not been compiled, without and with their neutral stages. */
 export function queueWarmUp(loop: Loop, layers: Layer[]): void {
   'worklet';
-  layers.forEach(layer => {
-    const { catalog } = loop.options;
-    const neutralIds = selectNeutralEffectIds(catalog, layer, undefined);
-    const effects = layer.effects.filter(({ id }) => !neutralIds.includes(id));
-    [{ ...layer, effects }, layer].forEach(variant => {
-      const key = buildChainKey(variant);
-      if (!loop.warmedChainKeys.has(key)) {
-        loop.warmedChainKeys.add(key);
-        loop.warmUpQueue.push(variant);
-      }
-    });
+  const { catalog } = loop.options;
+  const playheads = Array.from(loop.evaluation.playheads.values());
+  const chains = layers.flatMap(layer => {
+    const shown = playheads.find(
+      playhead => playhead.shown.layer.loadId === layer.loadId,
+    )?.shown;
+    return [
+      { layer, neutralStageIds: selectNeutralStageIds(catalog, layer, shown) },
+      { layer, neutralStageIds: [] },
+    ];
+  });
+  chains.forEach(chain => {
+    const key = buildChainKey(chain);
+    if (!loop.warmedChainKeys.has(key)) {
+      loop.warmedChainKeys.add(key);
+      loop.warmUpQueue.push(chain);
+    }
   });
 }
 
 /** Draws the next queued chain into a tiny surface, which makes the GPU driver compile it. */
 export function warmUpNextChain(loop: Loop): void {
   'worklet';
-  const layer = loop.warmUpQueue.shift();
-  if (!layer) {
+  const chain = loop.warmUpQueue.shift();
+  if (!chain) {
     return;
   }
   const { render, time, inputs } = loop;
-  const { catalog } = loop.options;
-  const plan = evaluateHiddenLayer(catalog, time, inputs, layer, []);
-  if (!plan.input) {
+  const plan = evaluateHiddenLayer(
+    loop.options.catalog,
+    time,
+    inputs,
+    chain.layer,
+    chain.neutralStageIds,
+  );
+  const { surface } = beginTarget(render, 'pass', WARM_UP_SIZE, 'black');
+  const frame = createUprightFrame(
+    trackTemporary(render, surface.makeImageSnapshot()),
+  );
+  const layer = createLayerDraw(
+    {
+      frames: new Map([[WARM_UP_ID, { frame, version: 0 }]]),
+      disabledLoadIds: new Set(),
+      timeMs: time.timeMs,
+      aspect: render.aspect,
+    },
+    { ...plan, loadId: WARM_UP_ID },
+  );
+  if (!layer) {
     return;
   }
-  const { surface } = beginTarget(render, 'pass', WARM_UP_SIZE, 'black');
-  const image = trackTemporary(render, surface.makeImageSnapshot());
+  // Other ids keep this draw from advancing the feedback of a layer that is playing.
+  const effects = layer.effects.map((effect, index) => ({
+    ...effect,
+    id: `${WARM_UP_ID} ${index}`,
+  }));
+  const transform = { tx: 0, ty: 0, scale: 1, rotationDeg: 0 };
   const target = beginTarget(render, 'mix', WARM_UP_SIZE, 'black');
-  // Other ids keep this draw from touching the state of a layer that is playing.
-  drawLayer(render, target, {
-    ...plan,
-    loadId: 'warm-up',
-    effects: plan.effects.map((effect, index) => ({
-      ...effect,
-      id: `warm-up ${index}`,
-    })),
-    input: plan.input,
-    frame: createUprightFrame(image),
-    transform: { tx: 0, ty: 0, scale: 1, rotationDeg: 0 },
-    signature: '',
-  });
+  drawLayer(render, target, { ...layer, effects, transform });
   target.surface.flush();
 }

@@ -1,6 +1,6 @@
 import type { SourceFrame } from '@/src/types/frame.type';
 import { hasFeedback } from './catalog';
-import { coversOutput, getFittedSize } from './layer-geometry';
+import { coversOutput, hasMargins } from './layer-geometry';
 import type {
   ChannelDraw,
   ChannelPlan,
@@ -14,6 +14,7 @@ export interface DrawContext {
   /** Layers that a render error has disabled. */
   disabledLoadIds: ReadonlySet<string>;
   timeMs: number;
+  aspect: number;
 }
 
 export function hasLayerFeedback(layer: LayerPlan): boolean {
@@ -35,6 +36,7 @@ export function buildLayerSignature(
     hasLayerFeedback(layer) ? timeMs : 0,
     input?.kind === 'generator' ? [input.definition.type, input.values] : 0,
     layer.effects.map(effect => [effect.definition.type, effect.values]),
+    layer.neutralStageIds,
     layer.blendMode,
     layer.fitMode,
     layer.opacity,
@@ -43,7 +45,8 @@ export function buildLayerSignature(
   ]);
 }
 
-function createLayerDraw(
+/** Null when the layer has nothing to draw. */
+export function createLayerDraw(
   context: DrawContext,
   layer: LayerPlan,
 ): LayerDraw | null {
@@ -57,16 +60,22 @@ function createLayerDraw(
   ) {
     return null;
   }
-  return {
-    ...layer,
-    input,
-    frame: current?.frame ?? null,
-    signature: buildLayerSignature(
-      layer,
-      current?.version ?? 0,
-      context.timeMs,
-    ),
-  };
+  const frame = current?.frame ?? null;
+  // A frame with margins takes the whole chain, so it needs no third program.
+  const neutralStageIds =
+    frame && hasMargins(frame, layer.fitMode, context.aspect)
+      ? []
+      : layer.neutralStageIds;
+  const effects = layer.effects.filter(
+    effect => !neutralStageIds.includes(effect.id),
+  );
+  const draw = { ...layer, input, frame, neutralStageIds, effects };
+  const signature = buildLayerSignature(
+    draw,
+    current?.version ?? 0,
+    context.timeMs,
+  );
+  return { ...draw, signature };
 }
 
 /** Joins a channel's plan with the frames that its sources have delivered. */
@@ -105,8 +114,7 @@ function isOpaqueLayer(layer: LayerDraw, outputAspect: number): boolean {
   }
   if (layer.frame) {
     const { frame, fitMode } = layer;
-    const { width, height } = getFittedSize(frame, fitMode, outputAspect);
-    return frame.isOpaque && width >= 1 && height >= 1;
+    return frame.isOpaque && !hasMargins(frame, fitMode, outputAspect);
   }
   return layer.input.kind === 'generator' && layer.input.definition.isOpaque;
 }

@@ -1,7 +1,7 @@
 import type { FrameTime } from '@/src/libs/modulation/modulation';
 import type { Channel, Cue, Layer } from '@/src/types/channel.type';
 import { hasFrameSource } from './evaluate-layer';
-import { selectNeutralEffectIds } from './neutral-effects';
+import { selectNeutralStageIds } from './neutral-stages';
 import type {
   Catalog,
   ChannelPlayhead,
@@ -101,7 +101,7 @@ export function advancePlayhead(
       layer,
       isPaused: channel.isPaused && !startedCue,
       restartCount: channel.restartCount,
-      neutralEffectIds: selectNeutralEffectIds(catalog, layer, previous?.shown),
+      neutralStageIds: selectNeutralStageIds(catalog, layer, previous?.shown),
     },
     startedCueLoadId: startedCue?.layer.loadId ?? null,
     transition,

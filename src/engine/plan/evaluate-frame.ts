@@ -41,14 +41,14 @@ export function evaluateHiddenLayer(
   time: FrameTime,
   inputs: ModulationInputs,
   layer: Layer,
-  neutralEffectIds: string[],
+  neutralStageIds: string[],
 ): LayerPlan {
   'worklet';
   return evaluateLayer(
     createModulator(time, inputs, {}),
     catalog,
     layer.loadId,
-    { layer, isPaused: true, restartCount: 0, neutralEffectIds },
+    { layer, isPaused: true, restartCount: 0, neutralStageIds },
   );
 }
 

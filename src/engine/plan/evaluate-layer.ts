@@ -49,7 +49,7 @@ function evaluateInput(
 function evaluateEffects(
   modulator: Modulator,
   catalog: Catalog,
-  { layer, neutralEffectIds }: ShownLayer,
+  layer: Layer,
 ): EffectPlan[] {
   'worklet';
   const plans: EffectPlan[] = [];
@@ -58,7 +58,7 @@ function evaluateEffects(
     if (definition) {
       // A bypassed effect is evaluated too, so its sliders show their modulation.
       const values = evaluateStage(modulator, id, definition, params);
-      if (!bypass && !neutralEffectIds.includes(id)) {
+      if (!bypass) {
         plans.push({ id, definition, values });
       }
     }
@@ -84,7 +84,8 @@ export function evaluateLayer(
   return {
     loadId: layer.loadId,
     input: evaluateInput(modulator, catalog, layer),
-    effects: evaluateEffects(modulator, catalog, shown),
+    effects: evaluateEffects(modulator, catalog, layer),
+    neutralStageIds: shown.neutralStageIds,
     blendMode: layer.blendMode,
     fitMode: layer.fitMode,
     opacity: values.opacity,

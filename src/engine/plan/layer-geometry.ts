@@ -27,6 +27,16 @@ export function getFittedSize(
     : { width: ratio, height: 1 };
 }
 
+export function hasMargins(
+  frame: SourceFrame,
+  fitMode: FitMode,
+  outputAspect: number,
+): boolean {
+  'worklet';
+  const { width, height } = getFittedSize(frame, fitMode, outputAspect);
+  return width < 1 || height < 1;
+}
+
 /** The row-major matrix from the frame's pixels to upright, fitted coordinates 0..1. */
 export function buildFrameMatrix(
   { image, rotationDeg, isMirrored }: SourceFrame,

@@ -43,6 +43,8 @@ export interface LayerPlan {
   /** Null when the layer has nothing to draw. */
   input: LayerInput | null;
   effects: EffectPlan[];
+  /** Effects and stages of the look that the chain may leave out. */
+  neutralStageIds: string[];
   blendMode: BlendMode;
   fitMode: FitMode;
   opacity: number;
@@ -77,8 +79,8 @@ export interface ShownLayer {
   layer: Layer;
   isPaused: boolean;
   restartCount: number;
-  /** Effects that have changed no pixel since the layer was loaded. */
-  neutralEffectIds: string[];
+  /** Stages that have changed no pixel since the layer was loaded. */
+  neutralStageIds: string[];
 }
 
 export interface RunningTransition extends Transition {

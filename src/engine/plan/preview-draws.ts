@@ -8,6 +8,11 @@ import {
 import type { ModulationInputs } from '@/src/types/slider.type';
 import { buildLayerSignature, listChannelLayers } from './channel-draws';
 import { evaluateStage } from './evaluate-stage';
+import {
+  COLORIZE_STAGE_ID,
+  MARGINS_STAGE_ID,
+  TRANSFORM_STAGE_ID,
+} from './neutral-stages';
 import type {
   Catalog,
   ChannelDraw,
@@ -43,6 +48,7 @@ function createPlainLayer(
     loadId,
     input,
     effects,
+    neutralStageIds: [MARGINS_STAGE_ID, COLORIZE_STAGE_ID, TRANSFORM_STAGE_ID],
     blendMode: 'normal',
     fitMode: 'stretch',
     opacity: 1,

@@ -24,6 +24,7 @@ function drawChannelLayer(
     drawLayer(context, target, {
       ...layer,
       opacity: channel.isMuted ? 0 : layer.opacity,
+      neutralStageIds: zoom === 1 ? layer.neutralStageIds : [],
       transform: { ...layer.transform, scale: layer.transform.scale * zoom },
     });
   }

@@ -1,4 +1,4 @@
-import { BlendMode, type SkImage, type SkShader } from 'react-native-skia';
+import { BlendMode, type SkImage } from 'react-native-skia';
 import { clamp } from '@/src/libs/math/clamp';
 import type { Size } from '@/src/types/common.type';
 import type {
@@ -7,50 +7,56 @@ import type {
 } from '@/src/types/effect-definition.type';
 import { hasFeedback } from '../plan/catalog';
 import { FULL_FRAME, getFittedSize } from '../plan/layer-geometry';
+import { MARGINS_STAGE_ID } from '../plan/neutral-stages';
 import type { EffectPlan, LayerDraw } from '../plan/plan.type';
+import {
+  createChainShader,
+  createEngineStage,
+  stretchImage,
+  type Stage,
+} from './chain-shader';
 import { toRect } from './draw-image';
-import { createFrameShader, createImageShader } from './frame-shader';
 import {
   beginTarget,
   createPaint,
-  getProgram,
   trackTemporary,
   type RenderContext,
 } from './render-context';
-import {
-  buildEffectSksl,
-  buildGeneratorSksl,
-  COLOR_MATRIX_SKSL,
-} from './stage-sksl';
+import { buildStageSource } from './stage-sources';
 
 /** A multi-sample effect that would evaluate more stages per pixel reads an intermediate image. */
 const MAX_NESTED_EVALUATIONS = 12;
 /** A generator costs about as much as this many stages. */
 const GENERATOR_EVALUATIONS = 4;
-/** A filter runs at the smallest power-of-two reduction that keeps this radius. */
+/** A filter runs at the smallest power-of-two fraction of the size that keeps this radius. */
 const MIN_FILTER_RADIUS_PX = 2;
 const MAX_FILTER_REDUCTION = 16;
 const MAX_FEEDBACK_DELTA_SEC = 0.25;
 
-/** Nested stages in coordinates 0..1, and the number of stages that one sample evaluates. */
+/** The stages of one draw, and how many stage evaluations one sample of it takes. */
 interface Chain {
-  shader: SkShader;
+  stages: Stage[];
   evaluationCount: number;
 }
 
-function createImageChain(context: RenderContext, image: SkImage): Chain {
+function createImageChain(image: SkImage): Chain {
   'worklet';
-  return { shader: createImageShader(context, image), evaluationCount: 1 };
+  const stage = createEngineStage('image', [], stretchImage(image));
+  return { stages: [stage], evaluationCount: 1 };
+}
+
+function appendStage(chain: Chain, stage: Stage, sampleCount: number): Chain {
+  'worklet';
+  return {
+    stages: [...chain.stages, stage],
+    evaluationCount: 1 + sampleCount * chain.evaluationCount,
+  };
 }
 
 /** The caller owns the returned image. */
-function renderPass(
-  context: RenderContext,
-  shader: SkShader,
-  size: Size,
-): SkImage {
+function renderPass(context: RenderContext, chain: Chain, size: Size): SkImage {
   'worklet';
-  const paint = createPaint(context, shader);
+  const paint = createPaint(context, createChainShader(context, chain.stages));
   paint.setBlendMode(BlendMode.Src);
   const { canvas, surface } = beginTarget(context, 'pass', size, 'transparent');
   canvas.save();
@@ -77,10 +83,7 @@ function applyImageFilter(
     width: Math.ceil(size.width / reduction),
     height: Math.ceil(size.height / reduction),
   };
-  const image = trackTemporary(
-    context,
-    renderPass(context, input.shader, passSize),
-  );
+  const image = trackTemporary(context, renderPass(context, input, passSize));
   const paint = createPaint(context, null);
   paint.setImageFilter(
     trackTemporary(context, stage.createFilter(radius * passSize.height)),
@@ -88,7 +91,6 @@ function applyImageFilter(
   const target = beginTarget(context, 'pass', passSize, 'transparent');
   target.canvas.drawImage(image, 0, 0, paint);
   return createImageChain(
-    context,
     trackTemporary(context, target.surface.makeImageSnapshot()),
   );
 }
@@ -100,11 +102,38 @@ function createBlankImage(context: RenderContext): SkImage {
   return surface.makeImageSnapshot();
 }
 
+/** Renders `stage` over its own last output, and keeps the result for the next frame. */
+function applyFeedback(
+  context: RenderContext,
+  input: Chain,
+  effectId: string,
+  stage: Stage,
+  size: Size,
+): Chain {
+  'worklet';
+  const { feedback, timeMs } = context;
+  const previous = feedback.get(effectId) ?? {
+    image: createBlankImage(context),
+    timeMs,
+  };
+  feedback.delete(effectId);
+  trackTemporary(context, previous.image);
+  const deltaSec = (timeMs - previous.timeMs) / 1000;
+  const feedbackStage = {
+    ...stage,
+    values: [...stage.values, Math.min(deltaSec, MAX_FEEDBACK_DELTA_SEC)],
+    image: stretchImage(previous.image),
+  };
+  const image = renderPass(context, appendStage(input, feedbackStage, 1), size);
+  feedback.set(effectId, { image, timeMs });
+  return createImageChain(image);
+}
+
 function applyShader(
   context: RenderContext,
   input: Chain,
   { id, definition, values }: EffectPlan,
-  stage: ShaderStage,
+  shaderStage: ShaderStage,
   size: Size,
 ): Chain {
   'worklet';
@@ -115,41 +144,17 @@ function applyShader(
     sampleCount * input.evaluationCount > MAX_NESTED_EVALUATIONS;
   const source = needsPass
     ? createImageChain(
-        context,
-        trackTemporary(context, renderPass(context, input.shader, size)),
+        trackTemporary(context, renderPass(context, input, size)),
       )
     : input;
-  const program = getProgram(context, `effect ${definition.type}`, () =>
-    buildEffectSksl(definition, stage),
-  );
-  const uniforms = [context.aspect, ...values];
-  if (!hasFeedback(definition)) {
-    return {
-      shader: trackTemporary(
-        context,
-        program.makeShaderWithChildren(uniforms, [source.shader]),
-      ),
-      evaluationCount: 1 + sampleCount * source.evaluationCount,
-    };
-  }
-
-  const previous = context.feedback.get(id) ?? {
-    image: createBlankImage(context),
-    timeMs: context.timeMs,
+  const stage = {
+    key: `effect ${definition.type}`,
+    getSource: () => buildStageSource(definition, shaderStage),
+    values,
   };
-  context.feedback.set(id, previous);
-  const deltaSec = (context.timeMs - previous.timeMs) / 1000;
-  const shader = trackTemporary(
-    context,
-    program.makeShaderWithChildren(
-      [...uniforms, Math.min(deltaSec, MAX_FEEDBACK_DELTA_SEC)],
-      [source.shader, createImageShader(context, previous.image)],
-    ),
-  );
-  const image = renderPass(context, shader, size);
-  previous.image.dispose();
-  context.feedback.set(id, { image, timeMs: context.timeMs });
-  return createImageChain(context, image);
+  return hasFeedback(definition)
+    ? applyFeedback(context, source, id, stage, size)
+    : appendStage(source, stage, sampleCount);
 }
 
 function applyEffect(
@@ -160,80 +165,78 @@ function applyEffect(
 ): Chain {
   'worklet';
   const { stage } = effect.definition;
+  const { values } = effect;
   switch (stage.kind) {
     case 'shader':
       return applyShader(context, input, effect, stage, size);
     case 'imageFilter':
-      return applyImageFilter(context, input, stage, effect.values[0], size);
+      return applyImageFilter(context, input, stage, values[0], size);
     case 'colorMatrix':
-      return {
-        shader: trackTemporary(
-          context,
-          getProgram(
-            context,
-            'colorMatrix',
-            () => COLOR_MATRIX_SKSL,
-          ).makeShaderWithChildren(effect.values, [input.shader]),
-        ),
-        evaluationCount: 1 + input.evaluationCount,
-      };
+      return appendStage(input, createEngineStage('colorMatrix', values), 1);
   }
+}
+
+/** An axis that the frame fills gets no edge, so its border pixels stay opaque. */
+function createMarginsStage(fittedSize: Size, size: Size): Stage {
+  'worklet';
+  const slopeX = fittedSize.width < 1 ? size.width : 0;
+  const slopeY = fittedSize.height < 1 ? size.height : 0;
+  return createEngineStage('margins', [
+    slopeX > 0 ? (fittedSize.width * slopeX + 1) / 2 : 1,
+    slopeY > 0 ? (fittedSize.height * slopeY + 1) / 2 : 1,
+    slopeX,
+    slopeY,
+  ]);
 }
 
 function createInputChain(
   context: RenderContext,
-  { input, frame, fitMode }: LayerDraw,
+  { input, frame, fitMode, neutralStageIds }: LayerDraw,
   size: Size,
 ): Chain {
   'worklet';
   if (input.kind === 'generator') {
     const { definition, values } = input;
-    const program = getProgram(context, `generator ${definition.type}`, () =>
-      buildGeneratorSksl(definition),
-    );
-    return {
-      shader: trackTemporary(
-        context,
-        program.makeShader([context.aspect, ...values]),
-      ),
-      evaluationCount: GENERATOR_EVALUATIONS,
+    const stage = {
+      key: `generator ${definition.type}`,
+      getSource: () => buildStageSource(definition, definition.stage),
+      values,
     };
+    return { stages: [stage], evaluationCount: GENERATOR_EVALUATIONS };
   }
   if (!frame) {
     throw new Error(`A layer with input kind ${input.kind} needs a frame`);
   }
   const fittedSize = getFittedSize(frame, fitMode, context.aspect);
-  return {
-    shader: createFrameShader(context, frame, fittedSize, size),
-    evaluationCount: 1,
-  };
+  const stages = [createEngineStage('image', [], { frame, fittedSize })];
+  if (!neutralStageIds.includes(MARGINS_STAGE_ID)) {
+    stages.push(createMarginsStage(fittedSize, size));
+  }
+  return { stages, evaluationCount: 1 };
 }
 
 /**
- * The layer's source, fit and effects as one shader in coordinates 0..1. It
- * draws the intermediate passes, at `size`. A feedback effect runs once per
+ * Draws the intermediate passes of the layer's source, fit and effects at
+ * `size`, and returns the stages that remain. A feedback effect runs once per
  * frame, and a later chain in the same frame starts from its output.
  */
-export function createChainShader(
+export function renderEffectChain(
   context: RenderContext,
   layer: LayerDraw,
   size: Size,
-): SkShader {
+): Stage[] {
   'worklet';
-  let chain: Chain | null = null;
-  let startIndex = layer.effects.length;
-  while (startIndex > 0 && !chain) {
-    const output = context.feedback.get(layer.effects[startIndex - 1].id);
-    if (output?.timeMs === context.timeMs) {
-      chain = createImageChain(context, output.image);
-    } else {
-      startIndex--;
-    }
-  }
+  const { feedback, timeMs } = context;
+  const renderedCount =
+    layer.effects
+      .map(({ id }) => feedback.get(id)?.timeMs === timeMs)
+      .lastIndexOf(true) + 1;
+  const output = feedback.get(layer.effects[renderedCount - 1]?.id);
+  const input = output
+    ? createImageChain(output.image)
+    : createInputChain(context, layer, size);
   return layer.effects
-    .slice(startIndex)
-    .reduce(
-      (input, effect) => applyEffect(context, input, effect, size),
-      chain ?? createInputChain(context, layer, size),
-    ).shader;
+    .slice(renderedCount)
+    .reduce((chain, effect) => applyEffect(context, chain, effect, size), input)
+    .stages;
 }

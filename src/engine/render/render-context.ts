@@ -27,6 +27,7 @@ export interface RenderContext {
   timeMs: number;
   /** Width over height of the output. Every target shows the whole output. */
   aspect: number;
+  /** Compiled chains, least recently used first. */
   programs: Map<string, SkRuntimeEffect>;
   targets: Map<string, RenderTarget>;
   /** The last output of each feedback effect, keyed by effect id. */
@@ -75,22 +76,6 @@ export function createPaint(
   paint.setAntiAlias(false);
   paint.setShader(shader);
   return paint;
-}
-
-/** Compiles the SkSL from `buildSksl` on the first use of `key`. */
-export function getProgram(
-  context: RenderContext,
-  key: string,
-  buildSksl: () => string,
-): SkRuntimeEffect {
-  'worklet';
-  const program =
-    context.programs.get(key) ?? Skia.RuntimeEffect.Make(buildSksl());
-  if (!program) {
-    throw new Error(`The SkSL of program ${key} does not compile`);
-  }
-  context.programs.set(key, program);
-  return program;
 }
 
 /** A target filled with `color`. Snapshots are immutable, so one surface serves every pass of its size. */
