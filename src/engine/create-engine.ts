@@ -57,6 +57,7 @@ export function createEngine(
     renderError: createSignal(),
   };
   const modulatedValues = makeMutable<Record<string, number>>({});
+  const phases = makeMutable<Record<string, number>>({});
   const beatPosition = makeMutable(0);
   const thumbnailResolvers = new Map<number, (base64: string | null) => void>();
   let outputSize = RESOLUTION_SIZES['4k'];
@@ -68,6 +69,7 @@ export function createEngine(
     startFrames: services.frameScheduler.startFrames,
     onMessage: handleMessage,
     modulatedValues,
+    phases,
     beatPosition,
   });
   const sources = createSourceManager(sendCommand, {
@@ -121,6 +123,7 @@ export function createEngine(
 
   return {
     modulatedValues,
+    phases,
     beatPosition,
     setScene(scene) {
       const hasOutputGrown = scene.outputSize.width > outputSize.width;

@@ -56,6 +56,8 @@ export interface EngineEvents {
 export interface Engine {
   /** Values of the modulated sliders in the last frame, keyed by `buildSliderKey`. */
   modulatedValues: SharedValue<Record<string, number>>;
+  /** Accumulated cycles of the LFOs that run in Hz, keyed by `buildSliderKey`. */
+  phases: SharedValue<Record<string, number>>;
   beatPosition: SharedValue<number>;
   setScene(snapshot: SceneSnapshot): void;
   setInputs(inputs: Partial<ModulationInputs>): void;

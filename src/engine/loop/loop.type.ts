@@ -36,6 +36,7 @@ export interface LoopOptions {
   /** A JavaScript-runtime function, called through `scheduleOnRN`. */
   onMessage: (message: LoopMessage) => void;
   modulatedValues: SharedValue<Record<string, number>>;
+  phases: SharedValue<Record<string, number>>;
   beatPosition: SharedValue<number>;
 }
 

@@ -58,10 +58,11 @@ function planFrame(
 
 function publishFrame(loop: Loop, plan: FramePlan): void {
   'worklet';
-  const { modulatedValues, beatPosition } = loop.options;
+  const { modulatedValues, phases, beatPosition } = loop.options;
   const hasModulatedValues = Object.keys(plan.modulatedValues).length > 0;
   if (hasModulatedValues || loop.hasModulatedValues) {
     modulatedValues.value = plan.modulatedValues;
+    phases.value = loop.evaluation.phases;
   }
   loop.hasModulatedValues = hasModulatedValues;
   beatPosition.value = loop.time.beatPosition;

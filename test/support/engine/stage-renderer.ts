@@ -7,7 +7,8 @@ import {
 } from 'react-native-skia';
 import { evaluateStage } from '@/src/engine/plan/evaluate-stage';
 import type { LayerDraw } from '@/src/engine/plan/plan.type';
-import { createChainShader } from '@/src/engine/render/effect-chain';
+import { createChainShader } from '@/src/engine/render/chain-shader';
+import { renderEffectChain } from '@/src/engine/render/effect-chain';
 import {
   beginTarget,
   createPaint,
@@ -86,6 +87,7 @@ function buildLayer(
     ...chainFields,
     frame: { image, rotationDeg: 0, isMirrored: false, isOpaque: false },
     fitMode: 'stretch',
+    neutralStageIds: ['margins'],
     loadId: 'stage',
     signature: '',
     blendMode: 'normal',
@@ -118,7 +120,10 @@ export function renderStage(
   return inputs.map((input, frameIndex) => {
     context.timeMs = START_TIME_MS + frameIndex * FRAME_INTERVAL_MS;
     const layer = buildLayer(definition, values, input);
-    const paint = createPaint(context, createChainShader(context, layer, size));
+    const paint = createPaint(
+      context,
+      createChainShader(context, renderEffectChain(context, layer, size)),
+    );
     paint.setBlendMode(BlendMode.Src);
     const { canvas, surface } = beginTarget(
       context,
