@@ -29,8 +29,10 @@ function getShadedArea(canvas: Canvas, bounds: Bounds): number {
   const xs = corners.map(([x, y]) => a * x + b * y + c);
   const ys = corners.map(([x, y]) => d * x + e * y + f);
   const [left, top, right, bottom] = canvas.getDeviceClipBounds();
-  const width = Math.min(right, Math.max(...xs)) - Math.max(left, Math.min(...xs));
-  const height = Math.min(bottom, Math.max(...ys)) - Math.max(top, Math.min(...ys));
+  const width =
+    Math.min(right, Math.max(...xs)) - Math.max(left, Math.min(...xs));
+  const height =
+    Math.min(bottom, Math.max(...ys)) - Math.max(top, Math.min(...ys));
   return Math.max(0, width) * Math.max(0, height);
 }
 
