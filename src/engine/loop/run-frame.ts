@@ -13,6 +13,7 @@ import { advanceFeedback } from '../render/draw-layer';
 import {
   releaseIdleResources,
   releaseTemporaries,
+  submitDraws,
 } from '../render/render-context';
 import { renderMix, renderOutput } from '../render/render-mix';
 import { getCompositeSize, scaleOutputSize } from './composite-size';
@@ -135,6 +136,7 @@ function renderFrame(loop: Loop, scene: SceneSnapshot, plan: FramePlan): void {
       plan.masterLevel,
       compositeSize,
     );
+    submitDraws(render);
     writeSinks(loop, plan, image);
     updateMasterViews(loop, image);
   }
@@ -160,6 +162,7 @@ export function runFrame(loop: Loop): void {
     renderFrame(loop, scene, plan);
   });
   runGuarded(loop, () => {
+    submitDraws(render);
     releaseTemporaries(render);
     releaseIdleResources(render);
   });

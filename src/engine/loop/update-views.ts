@@ -1,4 +1,4 @@
-import { ImageFormat, Skia, type SkImage } from 'react-native-skia';
+import { BlendMode, ImageFormat, Skia, type SkImage } from 'react-native-skia';
 import type { Size } from '@/src/types/common.type';
 import type { ThrottleLevel } from '@/src/types/engine.type';
 import { selectMixChannels } from '../plan/channel-draws';
@@ -11,7 +11,7 @@ import {
 } from '../plan/preview-draws';
 import { drawScaledImage } from '../render/draw-image';
 import { createUprightFrame } from '../render/chain-shader';
-import { trackTemporary } from '../render/render-context';
+import { createPaint, trackTemporary } from '../render/render-context';
 import { renderChannels, renderLayer } from '../render/render-preview';
 import { scaleOutputSize } from './composite-size';
 import { runGuarded, sendMessage } from './loop-messages';
@@ -55,9 +55,12 @@ function presentImage(
   const y = (size.height - height) / 2;
   view.signature = signature;
   view.updateTimeMs = loop.time.timeMs;
+  // Every presented image is opaque, so it needs no blending.
+  const paint = createPaint(loop.render, null);
+  paint.setBlendMode(BlendMode.Src);
   view.presenter.presentPicture(canvas => {
     canvas.drawColor(Skia.Color('black'));
-    drawScaledImage(canvas, image, { x, y, width, height }, null);
+    drawScaledImage(canvas, image, { x, y, width, height }, paint);
   });
 }
 

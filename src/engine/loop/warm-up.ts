@@ -2,7 +2,7 @@ import type { Layer } from '@/src/types/channel.type';
 import { createLayerDraw } from '../plan/channel-draws';
 import { evaluateHiddenLayer } from '../plan/evaluate-frame';
 import { selectNeutralStageIds } from '../plan/neutral-stages';
-import { createUprightFrame } from '../render/chain-shader';
+import { createOpaqueFrame } from '../render/chain-shader';
 import { drawLayer } from '../render/draw-layer';
 import { beginTarget, trackTemporary } from '../render/render-context';
 import type { Loop, WarmUpChain } from './loop.type';
@@ -66,7 +66,7 @@ export function warmUpNextChain(loop: Loop): void {
     chain.neutralStageIds,
   );
   const { surface } = beginTarget(render, 'pass', WARM_UP_SIZE, 'black');
-  const frame = createUprightFrame(
+  const frame = createOpaqueFrame(
     trackTemporary(render, surface.makeImageSnapshot()),
   );
   const layer = createLayerDraw(
@@ -89,5 +89,4 @@ export function warmUpNextChain(loop: Loop): void {
   const transform = { tx: 0, ty: 0, scale: 1, rotationDeg: 0 };
   const target = beginTarget(render, 'mix', WARM_UP_SIZE, 'black');
   drawLayer(render, target, { ...layer, effects, transform });
-  target.surface.flush();
 }

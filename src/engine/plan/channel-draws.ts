@@ -1,6 +1,6 @@
 import type { SourceFrame } from '@/src/types/frame.type';
 import { hasFeedback } from './catalog';
-import { coversOutput, hasMargins } from './layer-geometry';
+import { coversOutput, isOpaqueWhenFitted } from './layer-geometry';
 import type {
   ChannelDraw,
   ChannelPlan,
@@ -61,9 +61,9 @@ export function createLayerDraw(
     return null;
   }
   const frame = current?.frame ?? null;
-  // A frame with margins takes the whole chain, so it needs no third program.
+  // A frame with transparency or margins takes the whole chain, so it needs no third program.
   const neutralStageIds =
-    frame && hasMargins(frame, layer.fitMode, context.aspect)
+    frame && !isOpaqueWhenFitted(frame, layer.fitMode, context.aspect)
       ? []
       : layer.neutralStageIds;
   const effects = layer.effects.filter(
@@ -113,8 +113,7 @@ function isOpaqueLayer(layer: LayerDraw, outputAspect: number): boolean {
     return false;
   }
   if (layer.frame) {
-    const { frame, fitMode } = layer;
-    return frame.isOpaque && !hasMargins(frame, fitMode, outputAspect);
+    return isOpaqueWhenFitted(layer.frame, layer.fitMode, outputAspect);
   }
   return layer.input.kind === 'generator' && layer.input.definition.isOpaque;
 }

@@ -27,14 +27,15 @@ export function getFittedSize(
     : { width: ratio, height: 1 };
 }
 
-export function hasMargins(
+/** Whether the fitted frame has neither transparency nor margins. */
+export function isOpaqueWhenFitted(
   frame: SourceFrame,
   fitMode: FitMode,
   outputAspect: number,
 ): boolean {
   'worklet';
   const { width, height } = getFittedSize(frame, fitMode, outputAspect);
-  return width < 1 || height < 1;
+  return frame.isOpaque && width >= 1 && height >= 1;
 }
 
 /** The row-major matrix from the frame's pixels to upright, fitted coordinates 0..1. */

@@ -36,6 +36,11 @@ export function createUprightFrame(image: SkImage): SourceFrame {
   return { image, rotationDeg: 0, isMirrored: false, isOpaque: false };
 }
 
+export function createOpaqueFrame(image: SkImage): SourceFrame {
+  'worklet';
+  return { ...createUprightFrame(image), isOpaque: true };
+}
+
 export function stretchImage(image: SkImage): FittedFrame {
   'worklet';
   return { frame: createUprightFrame(image), fittedSize: FULL_FRAME };

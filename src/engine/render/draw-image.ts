@@ -13,7 +13,7 @@ export function toRect({ width, height }: Size): SkRect {
   return { x: 0, y: 0, width, height };
 }
 
-export function getImageSize(image: SkImage): Size {
+function getImageSize(image: SkImage): Size {
   'worklet';
   return { width: image.width(), height: image.height() };
 }
@@ -34,4 +34,19 @@ export function drawScaledImage(
     MipmapMode.None,
     paint,
   );
+}
+
+/** Draws `image` over a whole target of `size` pixels. An image of that size needs no filtering. */
+export function drawFullFrame(
+  canvas: SkCanvas,
+  image: SkImage,
+  size: Size,
+  paint: SkPaint,
+): void {
+  'worklet';
+  if (image.width() === size.width && image.height() === size.height) {
+    canvas.drawImage(image, 0, 0, paint);
+  } else {
+    drawScaledImage(canvas, image, toRect(size), paint);
+  }
 }

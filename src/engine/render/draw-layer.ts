@@ -10,10 +10,10 @@ import type { LayerDraw } from '../plan/plan.type';
 import {
   createChainShader,
   createEngineStage,
-  createUprightFrame,
+  createOpaqueFrame,
   type Stage,
 } from './chain-shader';
-import { drawScaledImage, toRect } from './draw-image';
+import { drawFullFrame } from './draw-image';
 import { renderEffectChain } from './effect-chain';
 import {
   createPaint,
@@ -61,10 +61,9 @@ function listLookStages(layer: LayerDraw, sizePx: Size): Stage[] {
 /** The image of a chain that only stretches it and applies opacity. Skia draws that without a shader of ours. */
 function findPlainImage(stages: Stage[]): SkImage | null {
   'worklet';
-  const { key, image } = stages[0];
+  const { image } = stages[0];
   const isPlain =
     stages.length === 2 &&
-    key === 'image' &&
     image?.fittedSize.width === 1 &&
     image.fittedSize.height === 1 &&
     image.frame.rotationDeg === 0 &&
@@ -83,7 +82,7 @@ function bindMixInput(
     return layer;
   }
   const image = trackTemporary(context, target.surface.makeImageSnapshot());
-  return { ...layer, frame: createUprightFrame(image), fitMode: 'stretch' };
+  return { ...layer, frame: createOpaqueFrame(image), fitMode: 'stretch' };
 }
 
 function drawStages(
@@ -105,7 +104,7 @@ function drawStages(
   paint.setBlendMode(SKIA_BLEND_MODES[layer.blendMode]);
   if (plainImage) {
     paint.setAlphaf(layer.opacity);
-    drawScaledImage(canvas, plainImage, toRect(size), paint);
+    drawFullFrame(canvas, plainImage, size, paint);
     return;
   }
 

@@ -208,10 +208,13 @@ function createInputChain(
     throw new Error(`A layer with input kind ${input.kind} needs a frame`);
   }
   const fittedSize = getFittedSize(frame, fitMode, context.aspect);
-  const stages = [createEngineStage('image', [], { frame, fittedSize })];
-  if (!neutralStageIds.includes(MARGINS_STAGE_ID)) {
-    stages.push(createMarginsStage(fittedSize, size));
-  }
+  const image = { frame, fittedSize };
+  const stages = neutralStageIds.includes(MARGINS_STAGE_ID)
+    ? [createEngineStage(frame.isOpaque ? 'opaqueImage' : 'image', [], image)]
+    : [
+        createEngineStage('image', [], image),
+        createMarginsStage(fittedSize, size),
+      ];
   return { stages, evaluationCount: 1 };
 }
 

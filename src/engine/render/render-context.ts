@@ -20,7 +20,7 @@ export interface RenderTarget {
 }
 
 /** Targets of different roles can be drawn at the same time. */
-export type TargetRole = 'mix' | 'transition' | 'pass';
+export type TargetRole = 'mix' | 'transition' | 'pass' | 'submit';
 
 /** The Skia objects of the render loop. It is created and disposed on the UI runtime. */
 export interface RenderContext {
@@ -33,6 +33,7 @@ export interface RenderContext {
   /** The last output of each feedback effect, keyed by effect id. */
   feedback: Map<string, { image: SkImage; timeMs: number }>;
   temporaries: { dispose(): void }[];
+  hasUnsubmittedDraws: boolean;
   onLayerError(loadId: string, error: unknown): void;
 }
 
@@ -47,6 +48,7 @@ export function createRenderContext(
     targets: new Map(),
     feedback: new Map(),
     temporaries: [],
+    hasUnsubmittedDraws: false,
     onLayerError,
   };
 }
@@ -97,8 +99,23 @@ export function beginTarget(
     context.targets.set(key, target);
   }
   target.lastUsedMs = context.timeMs;
+  context.hasUnsubmittedDraws = true;
   target.canvas.clear(Skia.Color(color));
   return target;
+}
+
+/**
+ * Sends the recorded draws to the GPU, before a source reuses a texture that they
+ * read. A flush covers the whole GPU context, and also rebuilds the mipmaps of
+ * the flushed surface where it has any, so it goes through a one-pixel surface.
+ */
+export function submitDraws(context: RenderContext): void {
+  'worklet';
+  if (context.hasUnsubmittedDraws) {
+    const size = { width: 1, height: 1 };
+    beginTarget(context, 'submit', size, 'black').surface.flush();
+    context.hasUnsubmittedDraws = false;
+  }
 }
 
 /** Releases the surfaces and feedback images that were last used before `timeMs`. */

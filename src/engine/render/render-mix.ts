@@ -2,7 +2,7 @@ import { BlendMode, type SkImage } from 'react-native-skia';
 import type { Size } from '@/src/types/common.type';
 import type { ChannelDraw } from '../plan/plan.type';
 import { drawChannel } from './draw-channel';
-import { drawScaledImage, toRect } from './draw-image';
+import { drawFullFrame } from './draw-image';
 import { beginTarget, createPaint, type RenderContext } from './render-context';
 
 /** Each checkpoint is a whole frame of memory: 33 MB at 4K. */
@@ -125,7 +125,7 @@ export function renderMix(
   if (checkpoint) {
     const paint = createPaint(context, null);
     paint.setBlendMode(BlendMode.Src);
-    target.canvas.drawImage(checkpoint, 0, 0, paint);
+    drawFullFrame(target.canvas, checkpoint, size, paint);
   }
 
   let checkpointIndex = startIndex;
@@ -141,7 +141,6 @@ export function renderMix(
     drawChannel(context, target, channels[index]);
   }
   cache.image = target.surface.makeImageSnapshot();
-  target.surface.flush();
   return cache.image;
 }
 
@@ -170,8 +169,7 @@ export function renderOutput(
   const paint = createPaint(context, null);
   paint.setAlphaf(masterLevel);
   const { canvas, surface } = beginTarget(context, 'pass', size, 'black');
-  drawScaledImage(canvas, mixImage, toRect(size), paint);
+  drawFullFrame(canvas, mixImage, size, paint);
   cache.image = surface.makeImageSnapshot();
-  surface.flush();
   return cache.image;
 }

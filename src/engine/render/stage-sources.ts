@@ -12,6 +12,12 @@ export const ENGINE_STAGES = {
     hasImage: true,
     sksl: 'half4 main(float2 uv) { return image.eval(uv); }',
   },
+  /** The constant alpha lets the compiler remove the alpha handling of the later stages. */
+  opaqueImage: {
+    uniforms: {},
+    hasImage: true,
+    sksl: 'half4 main(float2 uv) { return half4(image.eval(uv).rgb, 1.0); }',
+  },
   /** Clears what lies outside a fitted frame, with an antialiased edge. */
   margins: {
     uniforms: { edgeOffset: 2, edgeSlope: 2 },
