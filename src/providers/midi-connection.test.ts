@@ -3,9 +3,11 @@ import {
   createFakeMidiInput,
   FAKE_CONTROLLER,
 } from '@/dev/fakes/midi/fake-midi-input';
+import { createLayer } from '@/src/libs/channel/layer';
 import { createMidi } from '@/src/libs/midi/midi';
 import { createRecordReader } from '@/src/libs/storage/record-reader';
 import { addChannel } from '@/src/store/channel.actions';
+import { addLauncherItem } from '@/src/store/launcher.actions';
 import { selectBpmSource } from '@/src/store/tempo.actions';
 import { editChannel, useChannelStore } from '@/src/store/useChannelStore';
 import { useMasterStore } from '@/src/store/useMasterStore';
@@ -119,6 +121,24 @@ describe('a bound note', () => {
 
     const [effect] = useChannelStore.getState().channels[0].layer.effects;
     expect(effect.bypass).toBe(true);
+  });
+
+  it('loads a launcher item', () => {
+    const layer = createLayer();
+    layer.blendMode = 'screen';
+    addLauncherItem(
+      'item',
+      'Drop',
+      { kind: 'channelPreset', payload: { layer } },
+      0,
+    );
+    bindNote({ kind: 'loadLauncherItem', itemId: 'item' }, PAD);
+
+    createSetup().input.sendBytes(PAD_PRESS);
+
+    expect(useChannelStore.getState().channels).toMatchObject([
+      { layer: { blendMode: 'screen' } },
+    ]);
   });
 
   it('does nothing on another MIDI channel', () => {

@@ -34,7 +34,7 @@ test('a network peer moves a slider once the performer accepts it', async ({
   opacity.modulation = { source: 'midi', midiChannel: 1, cc: 30 };
   await launchApp(page, show);
   await openSettingsPage(page, 'MIDI');
-  await page.getByRole('switch', { name: /^Allow network sessions/ }).tap();
+  await page.getByRole('switch', { name: /^Allow connections/ }).tap();
   await expect(page.getByText('Port 5004')).toBeVisible();
 
   await page.evaluate(() => window.preview.midi.networkPeer.connect());

@@ -36,7 +36,7 @@ test('the MIDI page with nothing connected', async ({ page }) => {
   await page.evaluate(() =>
     window.preview.midi.setLocalNetworkAccess('denied'),
   );
-  await page.getByRole('switch', { name: /^Allow network sessions/ }).tap();
+  await page.getByRole('switch', { name: /^Allow connections/ }).tap();
   await page.getByText('Local network access is off').scrollIntoViewIfNeeded();
   await captureScreen(page, 'midi-network-denied');
 });

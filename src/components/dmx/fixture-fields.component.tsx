@@ -32,6 +32,7 @@ function FixtureField({ form, name, onChangeText }: FixtureFieldProps) {
       name={name}
       render={({ field, fieldState }) => (
         <TextField
+          ref={field.ref}
           label={t(`form.${name}`)}
           value={field.value}
           error={fieldState.error?.message}

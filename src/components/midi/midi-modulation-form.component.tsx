@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { Keyboard, Text, View } from 'react-native';
 import { Button } from '@/src/components/ui/button.component';
 import { Icon } from '@/src/components/ui/icon.component';
 import { ProgressBar } from '@/src/components/ui/progress-bar.component';
@@ -25,6 +25,16 @@ function LearnCard({ modulation, onChange }: MidiModulationFormProps) {
   const hasDevice = useMidiStatusStore(
     ({ devices, connectedPeers }) => devices.length + connectedPeers.length > 0,
   );
+
+  function toggleControlLearn() {
+    // A focused field would keep its typed text in place of the learned number.
+    Keyboard.dismiss();
+    toggleLearn({
+      kind: 'controlChange',
+      onLearn: ({ midiChannel, cc }) =>
+        onChange({ source: 'midi', midiChannel, cc }),
+    });
+  }
 
   function getAppearance() {
     if (isListening) {
@@ -76,13 +86,7 @@ function LearnCard({ modulation, onChange }: MidiModulationFormProps) {
         <Button
           variant={isListening ? 'muted' : 'primary'}
           label={buttonLabel}
-          onPress={() =>
-            toggleLearn({
-              kind: 'controlChange',
-              onLearn: ({ midiChannel, cc }) =>
-                onChange({ source: 'midi', midiChannel, cc }),
-            })
-          }
+          onPress={toggleControlLearn}
         />
       </View>
       {isListening && (

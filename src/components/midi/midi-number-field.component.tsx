@@ -19,16 +19,17 @@ export function MidiNumberField({
   onChange,
 }: MidiNumberFieldProps) {
   const { t } = useTranslation('midi');
-  const [draft, setDraft] = useState<{ text: string; value: number }>();
-  // A value from elsewhere, such as Learn, replaces the typed text.
-  const text = draft?.value === value ? draft.text : String(value);
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const text = typedText ?? String(value);
   const result = schema.safeParse(parseDigits(text));
   const range = { min: schema.minValue, max: schema.maxValue };
 
   function changeText(nextText: string) {
-    const nextValue = schema.safeParse(parseDigits(nextText)).data ?? value;
-    setDraft({ text: nextText, value: nextValue });
-    onChange(nextValue);
+    setTypedText(nextText);
+    const nextResult = schema.safeParse(parseDigits(nextText));
+    if (nextResult.success) {
+      onChange(nextResult.data);
+    }
   }
 
   return (
@@ -41,7 +42,7 @@ export function MidiNumberField({
       maxLength={3}
       selectTextOnFocus
       onChangeText={changeText}
-      onBlur={() => setDraft(undefined)}
+      onBlur={() => setTypedText(null)}
       className="flex-1"
     />
   );

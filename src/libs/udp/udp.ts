@@ -26,7 +26,7 @@ export interface DatagramSocket {
   close(): unknown;
 }
 
-/** Sends are asynchronous, and iOS can lose their callbacks, so a socket closes after a fixed delay. */
+/** Android's thread pool can run a close ahead of earlier sends, so a socket closes after this delay. */
 export const CLOSE_DELAY_MS = 100;
 
 /** Resolves with true on `eventName`, and with false on an error. */
