@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
+import { FAKE_PEER } from '@/dev/fakes/network/fake-peer-profile';
 import { advanceTime, expect, launchApp, test } from '@/test/support/app';
+import { createNetworkShow, submitAccessCode } from '@/test/support/network';
 import { getPixel } from '@/test/support/pixels';
 import {
   createPlayableChannel,
@@ -118,4 +120,20 @@ test('the camera follows its channel, the foreground and other apps', async ({
   await page.getByRole('button', { name: 'Plasma' }).tap();
   await advanceTime(page, 200, 40);
   await pollRunningCamera(page).toBeNull();
+});
+
+test('a rejected access code is corrected from the channel panel', async ({
+  page,
+}) => {
+  await launchApp(page, createNetworkShow('00000000'));
+  await expect(page.getByText('Wrong access code')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Enter code' }).tap();
+  await submitAccessCode(page, FAKE_PEER.accessCode);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText('Wrong access code')).toBeHidden();
+  await expect
+    .poll(() => page.evaluate(() => window.preview.network.getDecoderCount()))
+    .toBe(1);
 });
