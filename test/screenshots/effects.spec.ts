@@ -2,7 +2,7 @@ import { beatZoomEffect } from '@/src/engine/effects/beat-zoom.effect';
 import { kaleidoscopeEffect } from '@/src/engine/effects/kaleidoscope.effect';
 import { strobeEffect } from '@/src/engine/effects/strobe.effect';
 import { createEffect } from '@/src/libs/channel/layer';
-import { advanceTime, launchApp, test } from '@/test/support/app';
+import { launchApp, test } from '@/test/support/app';
 import { openTab } from '@/test/support/navigation';
 import { captureScreen } from '@/test/support/screenshots';
 import { createSampleAsset, createShow } from '@/test/support/show';
@@ -13,13 +13,11 @@ test('effect editor', async ({ page }) => {
     device: { 'permission/microphone': 'denied' },
   });
   await page.getByRole('button', { name: 'Add effect' }).tap();
-  await page.getByRole('button', { name: 'Add Mirror' }).tap();
-  await advanceTime(page, 800, 40);
-  await captureScreen(page, 'effect-editor');
+  await page.getByRole('button', { name: 'Add Twirl' }).tap();
+  await captureScreen(page, 'effect-editor', 30);
 
   await openTab(page, 'Audio');
-  await advanceTime(page, 400, 40);
-  await captureScreen(page, 'effect-editor-audio');
+  await captureScreen(page, 'effect-editor-audio', 8);
 });
 
 test('effect chain', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { advanceTime, launchApp, test } from '@/test/support/app';
+import { launchApp, test } from '@/test/support/app';
 import { createNetworkShow } from '@/test/support/network';
 import {
   createPlayableChannel,
@@ -10,8 +10,7 @@ import { captureScreen } from '@/test/support/screenshots';
 test('playables', async ({ page }) => {
   await launchApp(page);
   await openPlayables(page);
-  await advanceTime(page, 600, 40);
-  await captureScreen(page, 'playables');
+  await captureScreen(page, 'playables', 30);
 
   await page.getByRole('button', { name: 'Countdown, ' }).tap();
   await page.getByLabel('Seconds').fill('75');
