@@ -15,7 +15,7 @@ interface Permission {
   requestPermission: () => Promise<PermissionStatus>;
 }
 
-/** Checks again on each return to the foreground, since the system settings may have changed. */
+/** Checks again on each return to the app, since the system settings may have changed. */
 export function usePermission(name: PermissionName): Permission {
   const { permissions, appLifecycle } = useServices();
   const status = usePermissionStore(statuses => statuses[name]);
@@ -25,11 +25,7 @@ export function usePermission(name: PermissionName): Permission {
       setPermissionStatus(name, await permissions.checkPermission(name));
     }
     refreshStatus();
-    return appLifecycle.onForegroundChange(isForeground => {
-      if (isForeground) {
-        refreshStatus();
-      }
-    });
+    return appLifecycle.onResume?.(refreshStatus);
   }, [appLifecycle, name, permissions]);
 
   const requestPermission = useCallback(async () => {

@@ -1,4 +1,3 @@
-import { AppRegistry } from 'react-native';
 import { NitroModules } from 'react-native-nitro-modules';
 import type { ExternalDisplay } from '@/modules/beamdeck-native/src/specs/ExternalDisplay.nitro';
 import { createSignal } from '@/src/libs/events/signal';
@@ -14,13 +13,6 @@ export function createOutput(): Output {
     NitroModules.createHybridObject<ExternalDisplay>('ExternalDisplay');
   const displaysChange = createSignal<[displays: Display[]]>();
   let displays: Display[] = [];
-
-  // Android stops JavaScript timers while the activity is paused, unless a headless
-  // task is running. Kotlin starts this one with the output and ends it with the output.
-  AppRegistry.registerHeadlessTask(
-    EXTERNAL_OUTPUT_COMPONENT,
-    () => () => new Promise(() => undefined),
-  );
 
   externalDisplay.observeDisplays(attachedDisplays => {
     const nextDisplays = attachedDisplays.map(describeDisplay);

@@ -49,7 +49,13 @@ export function createCoreFakes() {
   }
 
   const services = {
-    appLifecycle: { onForegroundChange: foregroundChange.addListener },
+    appLifecycle: {
+      onForegroundChange: foregroundChange.addListener,
+      onResume: (listener: () => void) =>
+        foregroundChange.addListener(
+          isForeground => isForeground && listener(),
+        ),
+    },
     clock,
     deviceInfo: {
       getTotalMemoryBytes: totalMemoryBytes.getValue,
