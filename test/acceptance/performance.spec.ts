@@ -10,6 +10,7 @@ import { dragTouch, getPoint, startTouch } from '@/test/support/touch';
 const RED: Rgb = [255, 0, 0];
 const BLUE: Rgb = [0, 0, 255];
 const BLACK: Rgb = [0, 0, 0];
+const FRAME_STEP_MS = 250;
 
 test('Add slot fills the 1080p budget exactly and is then refused', async ({
   page,
@@ -109,12 +110,13 @@ test('React renders nothing while idle, and only its row while a slider is dragg
   await installRenderLog(page);
   await launchApp(page, show);
   await expectMasterColor(page, RED);
-  await advanceTime(page, 2000, 250);
+  // A constant frame rate lets the throttle level and the frame rate badge settle.
+  await advanceTime(page, 15_000, FRAME_STEP_MS);
   const liveValue = page.getByLabel('Hue live value');
   const initialText = await liveValue.inputValue();
   await drainRenderLog(page);
 
-  await advanceTime(page, 1000, 100);
+  await advanceTime(page, 3000, FRAME_STEP_MS);
 
   await expect(liveValue).not.toHaveValue(initialText);
   expect(await drainRenderLog(page)).toEqual([]);

@@ -15,9 +15,6 @@ declare global {
   }
 }
 
-/** It follows the measured frame rate, which depends on the machine's load. */
-const LOAD_DEPENDENT_NAME = 'HealthBadges';
-
 /**
  * Logs the path to the outermost component of each subtree that React renders,
  * through the hook that React's developer tools use. A path segment is a
@@ -59,9 +56,6 @@ export async function installRenderLog(page: Page): Promise<void> {
 }
 
 /** Returns the distinct paths that were logged since the last call. */
-export async function drainRenderLog(page: Page): Promise<string[]> {
-  const paths = await page.evaluate(() => window.renderedPaths.splice(0));
-  return [...new Set(paths)].filter(
-    path => !path.includes(LOAD_DEPENDENT_NAME),
-  );
+export function drainRenderLog(page: Page): Promise<string[]> {
+  return page.evaluate(() => [...new Set(window.renderedPaths.splice(0))]);
 }

@@ -5,6 +5,7 @@ import { ShowHealth } from '@/src/components/output/show-health.component';
 import { AudioMeter } from '@/src/components/tempo/audio-meter.component';
 import { TempoTools } from '@/src/components/tempo/tempo-tools.component';
 import { ListRow } from '@/src/components/ui/list-row.component';
+import { SectionHeader } from '@/src/components/ui/section-header.component';
 import { MASTER_OPACITY_SPEC } from '@/src/libs/channel/channel-sliders';
 import { buildSliderKey, MASTER_OWNER_ID } from '@/src/libs/slider/slider-ref';
 import {
@@ -47,13 +48,14 @@ export function MasterControls() {
     <>
       <MasterOpacitySlider />
       <FreezeRow />
+      <TempoTools />
+      <AudioMeter />
+      <ShowHealth />
+      <SectionHeader isInset={false} title={t('master.midi')} />
       <NoteLearnRow
         action={{ kind: 'blackout' }}
         title={t('master.blackoutNote')}
       />
-      <TempoTools />
-      <AudioMeter />
-      <ShowHealth />
     </>
   );
 }
