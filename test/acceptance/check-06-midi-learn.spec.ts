@@ -10,10 +10,15 @@ import { expectMasterColor } from '../support/master-preview';
 import { openMidiSource, sendMidi } from '../support/midi';
 import { createColorAsset, createShow } from '../support/show';
 
+async function startLearn(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Learn', exact: true }).tap();
+  await expect(page.getByText('Move a knob or fader')).toBeVisible();
+}
+
 async function startOpacityLearn(page: Page): Promise<void> {
   await launchApp(page, createShow(createColorAsset('Red', [254, 0, 0])));
   await openMidiSource(page, 'Opacity');
-  await page.getByRole('button', { name: 'Learn', exact: true }).tap();
+  await startLearn(page);
 }
 
 test('a slider follows the control that it learned', async ({ page }) => {
@@ -47,7 +52,7 @@ test('Learn counts down and gives up after 10 s', async ({ page }) => {
   await launchApp(page, createShow(createColorAsset('Red', [254, 0, 0])));
   await openMidiSource(page, 'Opacity');
   await advanceTime(page, 0);
-  await page.getByRole('button', { name: 'Learn', exact: true }).tap();
+  await startLearn(page);
 
   await advanceTime(page, 3500, 3500);
   await expect(page.getByText('7 s left')).toBeVisible();

@@ -17,6 +17,7 @@ test('a pad that was learned on the MIDI page blacks out the output', async ({
   await launchApp(page, createShow(createColorAsset('Red', [254, 0, 0])));
   await openSettingsPage(page, 'MIDI');
   await page.getByRole('button', { name: /^Blackout, Tap to learn/ }).tap();
+  await expect(page.getByText('Press a pad or key')).toBeVisible();
   await sendMidi(page, [0x90, 36, 127]);
   await returnToPerformance(page);
   await expectMasterColor(page, [254, 0, 0]);
@@ -39,6 +40,7 @@ test('a network peer moves a slider once the performer accepts it', async ({
 
   await page.evaluate(() => window.preview.midi.networkPeer.connect());
   await page.getByRole('button', { name: 'Accept Studio laptop' }).tap();
+  await expect(page.getByText('Connected · 192.0.2.20')).toBeVisible();
   await page.evaluate(() =>
     window.preview.midi.networkPeer.sendBytes([0xb0, 30, 32]),
   );
