@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { NestedReorderableList } from 'react-native-reorderable-list';
+import ReorderableList from 'react-native-reorderable-list';
 import { Button } from '@/src/components/ui/button.component';
 import { SectionHeader } from '@/src/components/ui/section-header.component';
 import { useChannelEffects } from '@/src/hooks/useChannelEffects';
@@ -29,7 +29,7 @@ export function EffectChain({ channelId }: { channelId: string }) {
           {t('chain.empty')}
         </Text>
       ) : (
-        <NestedReorderableList
+        <ReorderableList
           data={effects}
           keyExtractor={effect => effect.id}
           scrollEnabled={false}
