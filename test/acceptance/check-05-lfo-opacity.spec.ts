@@ -5,7 +5,7 @@ import { createColorAsset, createShow } from '../support/show';
 import { pressLong } from '../support/touch';
 
 const STEP_MS = 100;
-const FRAME_COUNT = 32;
+const FRAME_COUNT = 34;
 
 /** The interpolated times at which `levels` rises through one half. */
 function findRisingTimesMs(levels: number[]): number[] {

@@ -44,6 +44,10 @@ test('audio decays during an interruption and resumes with no tap', async ({
 }) => {
   await openOpacitySheet(page);
   await selectOption(page, 'Audio');
+  await expect
+    .poll(() => readSensorState(page))
+    .toMatchObject({ captureCount: 1 });
+  expect(await measurePeakLevel(page)).toBeGreaterThan(0.5);
 
   await page.evaluate(() =>
     window.preview.sensor.microphone.setSignal('interrupted'),

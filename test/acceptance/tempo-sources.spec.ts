@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { createChannel } from '@/src/libs/channel/layer';
 import {
   advanceTime,
   expect,
@@ -6,7 +7,7 @@ import {
   relaunchApp,
   test,
 } from '../support/app';
-import { goBack, openSettingsPage } from '../support/navigation';
+import { goBack, openSettingsPage, openTab } from '../support/navigation';
 import { createColorAsset, createShow } from '../support/show';
 
 const getReadout = (page: Page) =>
@@ -76,4 +77,20 @@ test('a denied microphone falls back to manual with a notice', async ({
 
   await expect(page.getByRole('alert')).toContainText('back on manual');
   await expect(page.getByRole('radio', { name: /^Manual/ })).toBeChecked();
+});
+
+test('the switcher source follows clips loaded in rhythm', async ({ page }) => {
+  await launchApp(page, {
+    documents: { tempo: { bpmSource: 'switcher' } },
+    device: { 'permission/photos': 'granted' },
+    channels: [createChannel()],
+  });
+
+  for (let switchIndex = 0; switchIndex < 4; switchIndex++) {
+    await advanceTime(page, 2400, 2400);
+    await openTab(page, 'Library');
+    await page.getByRole('button', { name: /^Vortex/ }).tap();
+  }
+
+  await expect(getReadout(page)).toHaveAccessibleName('Tap tempo, 100.0 BPM');
 });

@@ -30,7 +30,7 @@ export function ModulationPlot({
       className="my-1.5 overflow-hidden rounded-xl bg-background"
       style={{ height: PLOT_HEIGHT }}
     >
-      {modulation?.source === 'lfo' && modulation.beatDivision !== null ? (
+      {modulation?.source === 'lfo' ? (
         <WavePlot
           width={width}
           sliderKey={sliderKey}

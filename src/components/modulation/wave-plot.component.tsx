@@ -27,7 +27,7 @@ export function WavePlot({
   slider,
   lfo,
 }: WavePlotProps) {
-  const { beatPosition } = useEngine();
+  const { beatPosition, phases } = useEngine();
   const { min, max } = slider;
   const { lfoShape, beatDivision, depth } = lfo;
   const cycleCount = lfoShape === 'random' ? 8 : 2;
@@ -41,7 +41,9 @@ export function WavePlot({
     };
   };
   const phase = useDerivedValue(() =>
-    beatDivision === null ? 0 : beatPosition.get() / beatDivision,
+    beatDivision === null
+      ? (phases.get()[sliderKey] ?? 0)
+      : beatPosition.get() / beatDivision,
   );
   const firstCycle = useDerivedValue(
     () => Math.floor(phase.get() / cycleCount) * cycleCount,
