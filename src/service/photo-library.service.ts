@@ -50,11 +50,7 @@ export function createPhotoLibrary(appLifecycle: AppLifecycle): PhotoLibrary {
         return () => subscription.remove();
       }
       // Android has no change event, and other apps change the library while this one is in the background.
-      return appLifecycle.onForegroundChange(isForeground => {
-        if (isForeground) {
-          listener();
-        }
-      });
+      return appLifecycle.onResume?.(listener) ?? (() => {});
     },
 
     async selectAccessiblePhotos() {

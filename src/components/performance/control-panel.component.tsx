@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { ScrollViewContainer } from 'react-native-reorderable-list';
+import { ScrollView, View } from 'react-native';
 import { SlideshowBar } from '@/src/components/slideshow/slideshow-bar.component';
 import { Button } from '@/src/components/ui/button.component';
 import { ComputeMeter } from '@/src/components/ui/compute-meter.component';
@@ -80,11 +79,11 @@ export const ControlPanel = memo(function ControlPanel() {
         <ChannelHeader key={channelId} channelId={channelId} />
       )}
       {/* Channels share one scroll position, so the same control stays under the finger. */}
-      <ScrollViewContainer
+      <ScrollView
         key={channelId === null ? 'master' : 'channel'}
         testID="control-panel"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerClassName="px-4 pb-2"
       >
         <ErrorBoundary key={channelId}>
           {channelId === null ? (
@@ -93,12 +92,8 @@ export const ControlPanel = memo(function ControlPanel() {
             <ChannelControls channelId={channelId} />
           )}
         </ErrorBoundary>
-      </ScrollViewContainer>
+      </ScrollView>
       <AddSlotBar />
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: 16, paddingBottom: 8 },
 });
