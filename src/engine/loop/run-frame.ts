@@ -18,7 +18,7 @@ import {
 import { renderMix, renderOutput } from '../render/render-mix';
 import { getCompositeSize, scaleOutputSize } from './composite-size';
 import { claimFrame, measureFrameRate } from './frame-pacer';
-import { runGuarded, sendMessage } from './loop-messages';
+import { disableLayer, runGuarded, sendMessage } from './loop-messages';
 import type { Loop } from './loop.type';
 import {
   acquireFrames,
@@ -70,6 +70,11 @@ function publishFrame(loop: Loop, plan: FramePlan): void {
   plan.startedCues.forEach(cue =>
     sendMessage(loop, { kind: 'cueStarted', ...cue }),
   );
+  plan.channels.forEach(({ layer }) => {
+    if (layer.error) {
+      disableLayer(loop, layer.loadId, layer.error);
+    }
+  });
   reportUnusedSources(loop);
 }
 

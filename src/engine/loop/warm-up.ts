@@ -77,16 +77,12 @@ export function warmUpNextChain(loop: Loop): void {
       aspect: render.aspect,
     },
     { ...plan, loadId: WARM_UP_ID },
+    WARM_UP_ID,
   );
   if (!layer) {
     return;
   }
-  // Other ids keep this draw from advancing the feedback of a layer that is playing.
-  const effects = layer.effects.map((effect, index) => ({
-    ...effect,
-    id: `${WARM_UP_ID} ${index}`,
-  }));
   const transform = { tx: 0, ty: 0, scale: 1, rotationDeg: 0 };
   const target = beginTarget(render, 'mix', WARM_UP_SIZE, 'black');
-  drawLayer(render, target, { ...layer, effects, transform });
+  drawLayer(render, target, { ...layer, transform });
 }

@@ -45,10 +45,11 @@ export function buildLayerSignature(
   ]);
 }
 
-/** Null when the layer has nothing to draw. */
+/** Null when the layer has nothing to draw. Its effect ids, which key their feedback, start with `feedbackScope`. */
 export function createLayerDraw(
   context: DrawContext,
   layer: LayerPlan,
+  feedbackScope: string,
 ): LayerDraw | null {
   'worklet';
   const { input, loadId } = layer;
@@ -66,9 +67,9 @@ export function createLayerDraw(
     frame && !isOpaqueWhenFitted(frame, layer.fitMode, context.aspect)
       ? []
       : layer.neutralStageIds;
-  const effects = layer.effects.filter(
-    effect => !neutralStageIds.includes(effect.id),
-  );
+  const effects = layer.effects
+    .filter(effect => !neutralStageIds.includes(effect.id))
+    .map(effect => ({ ...effect, id: `${feedbackScope}/${effect.id}` }));
   const draw = { ...layer, input, frame, neutralStageIds, effects };
   const signature = buildLayerSignature(
     draw,
@@ -84,10 +85,15 @@ export function createChannelDraw(
   plan: ChannelPlan,
 ): ChannelDraw {
   'worklet';
-  const layer = createLayerDraw(context, plan.layer);
+  const { transitionCount } = plan;
+  const layer = createLayerDraw(context, plan.layer, `${transitionCount}`);
   const transition = plan.transition && {
     ...plan.transition,
-    outgoing: createLayerDraw(context, plan.transition.outgoing),
+    outgoing: createLayerDraw(
+      context,
+      plan.transition.outgoing,
+      `${transitionCount - 1}`,
+    ),
   };
   const signature = [
     plan.isMuted,

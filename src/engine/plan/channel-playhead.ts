@@ -96,6 +96,7 @@ export function advancePlayhead(
     transition = null;
   }
 
+  const isStarting = transition?.startTimeMs === time.timeMs;
   return {
     shown: {
       layer,
@@ -105,5 +106,6 @@ export function advancePlayhead(
     },
     startedCueLoadId: startedCue?.layer.loadId ?? null,
     transition,
+    transitionCount: (previous?.transitionCount ?? 0) + (isStarting ? 1 : 0),
   };
 }

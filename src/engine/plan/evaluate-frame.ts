@@ -75,6 +75,7 @@ function evaluateChannel(
     channelId: channel.id,
     isMuted: channel.muted,
     layer: evaluateLayer(modulator, catalog, channel.id, playhead.shown),
+    transitionCount: playhead.transitionCount,
     transition: null,
   };
   const { transition } = playhead;

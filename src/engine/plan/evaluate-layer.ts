@@ -25,9 +25,10 @@ export function hasFrameSource({ source }: Layer): boolean {
 function evaluateInput(
   modulator: Modulator,
   catalog: Catalog,
-  { source, effects }: Layer,
+  { layer, isPaused }: ShownLayer,
 ): LayerInput | null {
   'worklet';
+  const { source, effects } = layer;
   if (source.kind === 'none') {
     const hasActiveEffect = effects.some(
       effect => !effect.bypass && catalog.effects.has(effect.type),
@@ -42,7 +43,13 @@ function evaluateInput(
   if (!definition) {
     return null;
   }
-  const values = evaluateStage(modulator, id, definition, config.params);
+  const time = isPaused ? { ...modulator.time, deltaSec: 0 } : modulator.time;
+  const values = evaluateStage(
+    { ...modulator, time },
+    id,
+    definition,
+    config.params,
+  );
   return { kind: 'generator', definition, values };
 }
 
@@ -66,6 +73,23 @@ function evaluateEffects(
   return plans;
 }
 
+/** A definition that throws costs its own layer and no other. */
+function evaluateChain(
+  modulator: Modulator,
+  catalog: Catalog,
+  shown: ShownLayer,
+): Pick<LayerPlan, 'input' | 'effects' | 'error'> {
+  'worklet';
+  try {
+    return {
+      input: evaluateInput(modulator, catalog, shown),
+      effects: evaluateEffects(modulator, catalog, shown.layer),
+    };
+  } catch (error) {
+    return { input: null, effects: [], error: String(error) };
+  }
+}
+
 export function evaluateLayer(
   modulator: Modulator,
   catalog: Catalog,
@@ -83,8 +107,7 @@ export function evaluateLayer(
   const inPoint = Math.min(values.inPoint, 1 - MIN_LOOP_LENGTH);
   return {
     loadId: layer.loadId,
-    input: evaluateInput(modulator, catalog, layer),
-    effects: evaluateEffects(modulator, catalog, layer),
+    ...evaluateChain(modulator, catalog, shown),
     neutralStageIds: shown.neutralStageIds,
     blendMode: layer.blendMode,
     fitMode: layer.fitMode,

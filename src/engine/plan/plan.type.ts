@@ -52,12 +52,15 @@ export interface LayerPlan {
   colorizeAmount: number;
   transform: LayerTransform;
   playback: PlaybackState;
+  /** Describes what a definition threw. Such a layer has no input. */
+  error?: string;
 }
 
 export interface ChannelPlan {
   channelId: string;
   isMuted: boolean;
   layer: LayerPlan;
+  transitionCount: number;
   transition: {
     type: TransitionType;
     progress: number;
@@ -96,6 +99,8 @@ export interface ChannelPlayhead {
   /** The `loadId` of the scene's cue, once that cue has started. */
   startedCueLoadId: string | null;
   transition: RunningTransition | null;
+  /** Separates the feedback of a transition's two layers, which may share effect ids. */
+  transitionCount: number;
 }
 
 /** What `evaluateFrame` carries from one frame to the next. */

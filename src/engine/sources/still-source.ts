@@ -1,13 +1,32 @@
-import { AlphaType, Skia, type SkImage } from 'react-native-skia';
+import { AlphaType, ColorType, Skia, type SkImage } from 'react-native-skia';
 import type { CreateFrameSource, SourceFrame } from '@/src/types/frame.type';
 import { MediaError } from '@/src/types/media.type';
+
+/** Filtering straight alpha would darken the edges of a transparent image, so the pixels are premultiplied. */
+function rasterizeImage(encodedImage: SkImage): SkImage | null {
+  const { width, height, alphaType } = encodedImage.getImageInfo();
+  const info = {
+    width,
+    height,
+    colorType: ColorType.RGBA_8888,
+    alphaType: alphaType === AlphaType.Opaque ? alphaType : AlphaType.Premul,
+  };
+  const pixels = encodedImage.readPixels(0, 0, info);
+  if (!pixels) {
+    return null;
+  }
+  const data = Skia.Data.fromBytes(pixels as Uint8Array);
+  const image = Skia.Image.MakeImage(info, data, width * 4);
+  data.dispose();
+  return image;
+}
 
 /** Decodes on the calling thread. An encoded image would decode in its first draw and stall the loop. */
 function decodeStill(bytes: Uint8Array): SkImage {
   const data = Skia.Data.fromBytes(bytes);
   const encodedImage = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
-  const image = encodedImage?.makeNonTextureImage();
+  const image = encodedImage && rasterizeImage(encodedImage);
   encodedImage?.dispose();
   if (!image) {
     throw new MediaError(

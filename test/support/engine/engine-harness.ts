@@ -19,6 +19,7 @@ import type { MixFrame } from '@/src/types/frame.type';
 import type { SourceStatus } from '@/src/types/source.type';
 import { createFakeDecoder, type FakeClip } from './fake-decoder';
 import { readPicture, type Picture, type Rgb, type Rgba } from './pictures';
+import { countSkiaWork } from './skia-counters';
 import { loadSkia, Skia, viewPictures } from './skia-runtime';
 import { markHostObject } from './ui-runtime';
 
@@ -66,7 +67,7 @@ export async function createEngineHarness({
   effects = EFFECT_DEFINITIONS,
   generators = GENERATOR_DEFINITIONS,
 }: HarnessOptions = {}) {
-  await loadSkia();
+  const canvasKit = await loadSkia();
   const decoder = createFakeDecoder();
   const refreshSignal = createSignal();
   const foregroundSignal = createSignal<[boolean]>();
@@ -168,6 +169,7 @@ export async function createEngineHarness({
       const detach = engine.attachView(nativeId, target, size);
       return { detach, readPicture: () => readViewPicture(nativeId, size) };
     },
+    countWork: (task: () => Promise<unknown>) => countSkiaWork(canvasKit, task),
     getStatus: (loadId: string) => statuses.get(loadId),
     getTimeMs: () => timeMs,
     setForeground: foregroundSignal.emit,

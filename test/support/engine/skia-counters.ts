@@ -82,3 +82,49 @@ export async function countSkiaWork(
   }
   return work;
 }
+
+interface Deletable {
+  isDeleted(): boolean;
+}
+
+/** Records the wrappers that `Skia` makes from now on. Returns a count of those not yet disposed. */
+export function trackSkiaObjects(canvasKit: CanvasKit): {
+  countLiveObjects(): number;
+  stop(): void;
+} {
+  const objects: Deletable[] = [];
+  const factories: [object, string[]][] = [
+    [
+      canvasKit,
+      [
+        'MakeImage',
+        'MakeImageFromEncoded',
+        'MakeAnimatedImageFromEncoded',
+        'MakeSurface',
+      ],
+    ],
+    [canvasKit.RuntimeEffect, ['Make']],
+    [getPrototype(canvasKit, 'RuntimeEffect'), ['makeShaderWithChildren']],
+    [getPrototype(canvasKit, 'Image'), ['makeShaderOptions']],
+    [getPrototype(canvasKit, 'AnimatedImage'), ['makeImageAtCurrentFrame']],
+    [getPrototype(canvasKit, 'Surface'), ['makeImageSnapshot']],
+    [getPrototype(canvasKit, 'PictureRecorder'), ['finishRecordingAsPicture']],
+  ];
+  const restorers = factories.flatMap(([owner, names]) =>
+    names.map(name => {
+      const methods = owner as Record<string, Method>;
+      const method = methods[name];
+      methods[name] = function (...args) {
+        const result = method.apply(this, args);
+        objects.push(result as Deletable);
+        return result;
+      };
+      return () => (methods[name] = method);
+    }),
+  );
+  return {
+    countLiveObjects: () =>
+      objects.filter(object => object && !object.isDeleted()).length,
+    stop: () => restorers.forEach(restore => restore()),
+  };
+}
