@@ -63,6 +63,8 @@ export function createPreviewClock() {
 
   const controls = {
     advanceTime,
+    /** Advances the clock with no display refresh. */
+    runTimers: clock.advanceTime,
     getTimeMs: clock.getTimeMs,
     getTimerCount: clock.getTimerCount,
     setIsPaused: (value: boolean) => {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -98,7 +98,9 @@ function WindowedGrid({
 }
 
 /** Mounts only the visible rows. react-native-sortables mounts every item, so it is not used here. */
-export function LauncherGrid(props: LauncherGridProps) {
+export const LauncherGrid = memo(function LauncherGrid(
+  props: LauncherGridProps,
+) {
   const [size, setSize] = useState<Size>();
   return (
     <View
@@ -113,4 +115,4 @@ export function LauncherGrid(props: LauncherGridProps) {
       {size && <WindowedGrid {...props} size={size} />}
     </View>
   );
-}
+});

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { launcherRecordSchema } from '@/src/schema/launcher.schema';
 import type { SyncRecords } from '@/src/types/launcher-sync.type';
-import type { LauncherRecord } from '@/src/types/launcher.type';
+import type {
+  LauncherRecord,
+  StoredLauncherRecord,
+} from '@/src/types/launcher.type';
 import type { LauncherRecords } from './launcher-records';
 
 const CLOUD_FORMAT_VERSION = 1;
@@ -18,6 +21,17 @@ function serializeRecord(record: LauncherRecord): string {
     version: CLOUD_FORMAT_VERSION,
     record: launcherRecordSchema.parse(record),
   });
+}
+
+/** Avoids validating every record again in each round. */
+function isUnchanged(
+  { syncState, ...record }: StoredLauncherRecord,
+  cloudJson: string,
+): boolean {
+  return (
+    syncState === 'synced' &&
+    cloudJson === JSON.stringify({ version: CLOUD_FORMAT_VERSION, record })
+  );
 }
 
 function parseRecord(id: string, json: string): LauncherRecord | undefined {
@@ -62,8 +76,12 @@ export function mergeRecords(
   const records = new Map(Object.entries(localRecords));
   const idsToPush = new Set(records.keys());
   for (const [id, json] of Object.entries(cloudRecords)) {
-    const cloudRecord = parseRecord(id, json);
     const localRecord = records.get(id);
+    if (localRecord && isUnchanged(localRecord, json)) {
+      idsToPush.delete(id);
+      continue;
+    }
+    const cloudRecord = parseRecord(id, json);
     const rank =
       cloudRecord && localRecord ? compareRecords(cloudRecord, localRecord) : 1;
     if (rank >= 0) {

@@ -1,7 +1,7 @@
 import { createSynchronizer } from '@/src/libs/launcher/launcher-synchronizer';
 import type { Unsubscribe } from '@/src/types/common.type';
 import type { CoreServices } from '@/src/types/services.type';
-import { useLauncherStore } from './useLauncherStore';
+import { useLauncherStore } from '@/src/store/useLauncherStore';
 
 const EDIT_DELAY_MS = 1000;
 const RETRY_INTERVAL_MS = 60_000;

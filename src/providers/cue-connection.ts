@@ -2,14 +2,17 @@ import type { Unsubscribe } from '@/src/types/common.type';
 import type { Engine, EngineEvents } from '@/src/types/engine.type';
 import type { Clock } from '@/src/types/platform.type';
 import type { SourceStatus } from '@/src/types/source.type';
-import { commitCue } from './load.actions';
+import { commitCue } from '@/src/store/load.actions';
 import {
   advanceSlideshow,
   skipFailedItem,
   stopSlideshow,
-} from './slideshow-run.actions';
-import { useChannelStore, type ChannelState } from './useChannelStore';
-import { useSlideshowStore } from './useSlideshowStore';
+} from '@/src/store/slideshow-run.actions';
+import {
+  useChannelStore,
+  type ChannelState,
+} from '@/src/store/useChannelStore';
+import { useSlideshowStore } from '@/src/store/useSlideshowStore';
 
 const UNPLAYABLE_STATES: SourceStatus['state'][] = [
   'missing',

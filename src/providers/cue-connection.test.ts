@@ -22,16 +22,22 @@ import {
   deleteChannel,
   selectChannel,
   updateChannelSlider,
-} from './channel.actions';
-import { connectCues } from './cue-connection';
-import { loadLauncherItem } from './launcher.actions';
-import { loadSource } from './load.actions';
-import { skipToNextItem, startSlideshow } from './slideshow-run.actions';
-import { removeAsset, saveAsset } from './useAssetStore';
-import { useChannelStore } from './useChannelStore';
-import { updateLaunchOptions, useLauncherStore } from './useLauncherStore';
-import { useSlideshowStore } from './useSlideshowStore';
-import { useTempoStore } from './useTempoStore';
+} from '@/src/store/channel.actions';
+import { connectCues } from '@/src/store/cue-connection';
+import { loadLauncherItem } from '@/src/store/launcher.actions';
+import { loadSource } from '@/src/store/load.actions';
+import {
+  skipToNextItem,
+  startSlideshow,
+} from '@/src/store/slideshow-run.actions';
+import { removeAsset, saveAsset } from '@/src/store/useAssetStore';
+import { useChannelStore } from '@/src/store/useChannelStore';
+import {
+  updateLaunchOptions,
+  useLauncherStore,
+} from '@/src/store/useLauncherStore';
+import { useSlideshowStore } from '@/src/store/useSlideshowStore';
+import { useTempoStore } from '@/src/store/useTempoStore';
 
 const FRAME_MS = 1000 / 30;
 const assets = ['A', 'B', 'C'].map(name => ({
