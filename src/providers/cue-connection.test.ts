@@ -23,7 +23,7 @@ import {
   selectChannel,
   updateChannelSlider,
 } from '@/src/store/channel.actions';
-import { connectCues } from '@/src/store/cue-connection';
+import { connectCues } from './cue-connection';
 import { loadLauncherItem } from '@/src/store/launcher.actions';
 import { loadSource } from '@/src/store/load.actions';
 import {

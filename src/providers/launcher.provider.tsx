@@ -5,8 +5,8 @@ import { useChannelName } from '@/src/hooks/useLayerName';
 import { useSavePreset } from '@/src/hooks/useSavePreset';
 import { useServices } from '@/src/hooks/useServices';
 import { getThumbnailPath } from '@/src/libs/launcher/thumbnail-path';
-import { connectCues } from '@/src/store/cue-connection';
-import { connectLauncherSync } from '@/src/store/sync-connection';
+import { connectCues } from './cue-connection';
+import { connectLauncherSync } from './sync-connection';
 import { useChannelDragStore } from '@/src/store/useChannelDragStore';
 import { useLauncherStore } from '@/src/store/useLauncherStore';
 
