@@ -25,6 +25,7 @@
     <uses-feature android:name="android.hardware.wifi" android:required="false" />
     <uses-feature android:name="android.software.midi" android:required="false" />
 
+    <!-- The interface is in English. A right-to-left layout would mirror the sliders and the mapping handles. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="true"
@@ -34,13 +35,14 @@
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
         android:largeHeap="true"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="${usesCleartextTraffic}">
-        <!-- Plugging in a controller or a display changes the configuration, and must not restart the show. -->
+        android:usesCleartextTraffic="${usesCleartextTraffic}"
+        tools:replace="android:supportsRtl">
+        <!-- Plugging in a controller or a display, or a switch of SIM, changes the configuration, and must not restart the show. -->
         <activity
             android:name=".MainActivity"
-            android:configChanges="colorMode|keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|touchscreen|uiMode"
+            android:configChanges="colorMode|keyboard|keyboardHidden|mcc|mnc|navigation|orientation|screenLayout|screenSize|smallestScreenSize|touchscreen|uiMode"
             android:exported="true"
             android:launchMode="singleTask"
             android:theme="@style/LaunchTheme"
