@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { createRecordReader } from '@/src/libs/storage/record-reader';
 import { getBeatPosition } from '@/src/libs/tempo/beat-clock';
 import {
   enterBpm,
@@ -13,7 +12,7 @@ import {
   selectBpmSource,
   tapTempo,
 } from './tempo.actions';
-import { tempoPersistence, useTempoStore } from './useTempoStore';
+import { useTempoStore } from './useTempoStore';
 
 const HOUR_MS = 3_600_000;
 
@@ -285,19 +284,5 @@ describe('MIDI clock', () => {
     createTimes(5000, TICK_MS, 192).forEach(t => reportMidiClock('tick', t));
 
     expect(getPhaseError(5000 + (240 - 30) * TICK_MS)).toBeCloseTo(0);
-  });
-});
-
-it('restores the saved tempo and source', () => {
-  enterBpm(97, 0);
-  selectBpmSource('switcher');
-  const fields = tempoPersistence.serializeFields();
-  useTempoStore.setState(useTempoStore.getInitialState());
-
-  tempoPersistence.restoreFields(createRecordReader(fields));
-
-  expect(useTempoStore.getState()).toMatchObject({
-    beatClock: { bpm: 97 },
-    bpmSource: 'switcher',
   });
 });

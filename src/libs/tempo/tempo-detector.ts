@@ -18,6 +18,8 @@ import { createOnsetDetector } from './onset-detector';
 
 const BLOCK_FRAME_COUNT = 50;
 const ACCENT_FRAME_COUNT = 1200;
+/** Room for interpolation and refinement around the longest lag. */
+const LAG_MARGIN_FRAMES = 12;
 /** The long memory chooses the tempo. The short one notices that it has changed. */
 const LONG_MEMORY_SEC = 12;
 const SHORT_MEMORY_SEC = 1.5;
@@ -51,7 +53,8 @@ export function createTempoDetector(sampleRate: number): TempoDetector {
   const { frameRateHz } = onsetDetector;
   const blockSec = BLOCK_FRAME_COUNT / frameRateHz;
   const lagCount =
-    Math.ceil((MAX_LAG_BEATS * 60 * frameRateHz) / MIN_DETECTED_BPM) + 8;
+    Math.ceil((MAX_LAG_BEATS * 60 * frameRateHz) / MIN_DETECTED_BPM) +
+    LAG_MARGIN_FRAMES;
   const strengths = new Float64Array(lagCount + BLOCK_FRAME_COUNT);
   const accents = new Float64Array(ACCENT_FRAME_COUNT + BLOCK_FRAME_COUNT);
   const longMemory = createAutocorrelation(lagCount);
