@@ -29,6 +29,8 @@ const UPRIGHT_ROTATIONS: Record<CameraOrientation, RotationDeg> = {
 };
 /** The formats that Skia imports without a copy. */
 const PIXEL_FORMAT = Platform.OS === 'ios' ? 'yuv' : 'native';
+/** On iOS, the library may read the interface orientation of the external display's scene. */
+const ORIENTATION_SOURCE = Platform.OS === 'ios' ? 'device' : 'interface';
 const CONSTRAINTS = [{ fps: 30 }];
 
 interface PendingFrame {
@@ -111,7 +113,7 @@ export function createCamera(): Camera {
       device: position,
       outputs,
       constraints: CONSTRAINTS,
-      orientationSource: 'interface',
+      orientationSource: ORIENTATION_SOURCE,
       // The audience reads signs and shirts, so the front camera is not a mirror.
       mirrorMode: 'off',
       onStarted: () => onAvailabilityChange(true),
