@@ -138,7 +138,7 @@ export function createEngine(
     setAuxiliarySliders: sliders =>
       sendCommand(commands.setAuxiliarySliders, sliders),
     setThrottleLevel: level => sendCommand(commands.setThrottleLevel, level),
-    prepareLayers: layers => sendCommand(queueWarmUp, layers),
+    prepareLayers: layers => sendCommand(queueWarmUp, 'prepared', layers),
     registerSourceFactory: sources.registerFactory,
     retrySource: loadId =>
       sources.reopenSources(source => source.loadId === loadId),

@@ -157,13 +157,6 @@ describe('a transition', () => {
 });
 
 describe('a cue', () => {
-  function createMediaLayer(harness: EngineHarness, media: FakeMedia): Layer {
-    return createLayer({
-      kind: 'asset',
-      assetId: harness.decoder.addAsset(media).id,
-    });
-  }
-
   it('starts once, in the first frame of its beat', async () => {
     const harness = await createEngineHarness();
     const [outgoing, incoming] = [RED, BLUE].map(harness.createColorLayer);
@@ -180,7 +173,7 @@ describe('a cue', () => {
   it('holds its video paused at the in point until it starts', async () => {
     const harness = await createEngineHarness();
     const media: FakeMedia = { kind: 'video', clip: { getColor: () => BLUE } };
-    const incoming = withSliders(createMediaLayer(harness, media), {
+    const incoming = withSliders(harness.createMediaLayer(media), {
       inPoint: 0.25,
     });
     cueLayer(harness, harness.createColorLayer(RED), incoming, 'cut');
@@ -202,7 +195,7 @@ describe('a cue', () => {
     const startTimesMs = cueLayer(
       harness,
       harness.createColorLayer(RED),
-      createMediaLayer(harness, media),
+      harness.createMediaLayer(media),
       'cut',
     );
 

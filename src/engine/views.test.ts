@@ -68,9 +68,12 @@ describe('a view', () => {
     );
   });
 
-  it('of a channel shows it although it is muted, faded and occluded', async () => {
+  it('of a channel shows it although it is muted, faded, moved aside and occluded', async () => {
     const harness = await createEngineHarness();
-    const layer = withSliders(harness.createColorLayer(RED), { opacity: 0 });
+    const layer = withSliders(harness.createColorLayer(RED), {
+      opacity: 0,
+      tx: 1,
+    });
     const channel = { ...createChannel(layer), muted: true };
     const channels = [channel, createChannel(harness.createColorLayer(BLUE))];
 

@@ -11,7 +11,7 @@ import {
 import { BLUE, getPixel, RED } from '@/test/support/engine/pictures';
 import { Skia } from '@/test/support/engine/skia-runtime';
 import { createChannel } from '@/src/libs/channel/layer';
-import type { Layer } from '@/src/types/channel.type';
+import type { Cue, Layer } from '@/src/types/channel.type';
 
 const FRAME_PIXEL_COUNT = 64 * 36;
 
@@ -143,6 +143,24 @@ describe('compiling', () => {
 
     expect(programs).toEqual([]);
     expect(getPixel(await harness.advanceFrames())).toEqual([0, 255, 255]);
+  });
+
+  it("takes a cue's chain before those of prepared layers", async () => {
+    const harness = await createEngineHarness();
+    const createChain = (type: string) =>
+      withEffects(harness.createColorLayer(RED), createCatalogEffect(type));
+    const channel = createChannel();
+    const cue: Cue = {
+      layer: createChain('kaleidoscope'),
+      start: { unit: 'beat', beat: 64 },
+      transition: { type: 'cut', durationSec: 0 },
+    };
+    harness.engine.prepareLayers(['twirl', 'mirror', 'tile'].map(createChain));
+    harness.updateScene({ channels: [channel], cues: { [channel.id]: cue } });
+
+    const programs = await listCompiledPrograms(() => harness.advanceFrames());
+
+    expect(programs).toEqual([expect.stringContaining('segments')]);
   });
 
   it('does not follow the load of a prepared layer', async () => {

@@ -49,9 +49,10 @@ describe('the render loop, rebuilt from its worklets in another runtime', () => 
   });
 
   it('fails when the directive of that function is removed', async () => {
-    const { errors } = await renderMatrix(() => SWAP_RED_AND_BLUE);
+    const { picture, errors } = await renderMatrix(() => SWAP_RED_AND_BLUE);
 
     expect(errors).toEqual([expect.stringContaining('not a worklet')]);
+    expect(getPixel(picture)).toEqual([0, 0, 0]);
   });
 
   it('fails when a worklet mutates captured data', async () => {

@@ -64,7 +64,7 @@ export interface Engine {
   /** Sliders outside the scene that the loop also modulates, keyed by `buildSliderKey`. */
   setAuxiliarySliders(sliders: Record<string, SliderRef>): void;
   setThrottleLevel(level: ThrottleLevel): void;
-  /** Compiles the GPU programs of `layers` ahead of their use, one chain per frame. */
+  /** Compiles the first 64 distinct chains of `layers` ahead of their use. It replaces the previous list. */
   prepareLayers(layers: Layer[]): void;
   registerSourceFactory<Type extends keyof SourceInputs>(
     type: Type,

@@ -18,6 +18,7 @@ export function setScene(loop: Loop, scene: SceneSnapshot): void {
   const owners = [...Object.values(scene.cues), ...scene.channels];
   queueWarmUp(
     loop,
+    'scene',
     owners.map(owner => owner.layer),
   );
 }

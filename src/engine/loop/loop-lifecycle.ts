@@ -38,7 +38,7 @@ export function startLoop(options: LoopOptions): Loop {
     views: new Map(),
     sinks: new Map(),
     thumbnailRequests: [],
-    warmUpQueue: [],
+    warmUpQueues: { scene: [], prepared: [] },
     warmedChainKeys: new Set(),
     render: createRenderContext((loadId, error) =>
       disableLayer(loop, loadId, error),
@@ -46,7 +46,7 @@ export function startLoop(options: LoopOptions): Loop {
     mix: createMixCache(),
     output: createOutputCache(),
     isMixFrozen: false,
-    lastErrorDescription: null,
+    reportedErrors: new Set(),
   };
   loop.stopFrames = options.startFrames(() => runFrame(loop));
   return loop;

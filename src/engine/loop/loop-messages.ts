@@ -26,8 +26,8 @@ export function runGuarded(loop: Loop, task: () => void): void {
     task();
   } catch (error) {
     const description = String(error);
-    if (description !== loop.lastErrorDescription) {
-      loop.lastErrorDescription = description;
+    if (!loop.reportedErrors.has(description)) {
+      loop.reportedErrors.add(description);
       sendMessage(loop, { kind: 'loopError', description });
     }
   }

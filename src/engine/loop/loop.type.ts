@@ -71,6 +71,7 @@ export interface SinkSlot {
 }
 
 export interface WarmUpChain {
+  key: string;
   layer: Layer;
   neutralStageIds: string[];
 }
@@ -100,12 +101,12 @@ export interface Loop {
   sinks: Map<number, SinkSlot>;
   thumbnailRequests: { requestId: number; channelId: string }[];
   /** Chains whose GPU programs are compiled ahead of use, one per frame. */
-  warmUpQueue: WarmUpChain[];
+  warmUpQueues: Record<'scene' | 'prepared', WarmUpChain[]>;
   warmedChainKeys: Set<string>;
   render: RenderContext;
   mix: MixCache;
   output: OutputCache;
   /** Whether `mix` holds the image of the current freeze. */
   isMixFrozen: boolean;
-  lastErrorDescription: string | null;
+  reportedErrors: Set<string>;
 }

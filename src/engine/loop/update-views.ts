@@ -96,10 +96,7 @@ function listPreviewChannels(
   const channelsBelow = showsMixBelow
     ? selectMixChannels(loop.channels.slice(0, index), loop.render.aspect)
     : [];
-  return [
-    ...channelsBelow,
-    createChannelPreview(channel, purpose === 'thumbnail'),
-  ];
+  return [...channelsBelow, createChannelPreview(channel)];
 }
 
 function joinSignatures(channels: ChannelDraw[]): string {

@@ -22,7 +22,7 @@ import type {
   LayerTransform,
 } from './plan.type';
 
-const IDENTITY_TRANSFORM: LayerTransform = {
+export const IDENTITY_TRANSFORM: LayerTransform = {
   tx: 0,
   ty: 0,
   scale: 1,
@@ -117,18 +117,15 @@ export function createEffectTile(
   );
 }
 
-/** The channel alone, at full opacity, so a muted or faded channel can be cued. */
-export function createChannelPreview(
-  channel: ChannelDraw,
-  keepsTransform: boolean,
-): ChannelDraw {
+/** The channel alone, full-frame and at full opacity, so a muted, faded or tiny one can be recognized. */
+export function createChannelPreview(channel: ChannelDraw): ChannelDraw {
   'worklet';
   const toPreview = (layer: LayerDraw | null): LayerDraw | null =>
     layer && {
       ...layer,
       blendMode: 'normal',
       opacity: 1,
-      transform: keepsTransform ? layer.transform : IDENTITY_TRANSFORM,
+      transform: IDENTITY_TRANSFORM,
     };
   const { transition } = channel;
   return {

@@ -15,7 +15,7 @@ import { trackTemporary, type RenderContext } from './render-context';
 import { ENGINE_STAGES } from './stage-sources';
 
 /** The size of Skia's own cache of GPU programs. */
-const MAX_PROGRAM_COUNT = 256;
+export const MAX_PROGRAM_COUNT = 256;
 
 /** A frame, shown upright and centred at `fittedSize` in coordinates 0..1. */
 export interface FittedFrame {

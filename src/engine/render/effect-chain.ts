@@ -26,6 +26,8 @@ import { buildStageSource } from './stage-sources';
 
 /** A multi-sample effect that would evaluate more stages per pixel reads an intermediate image. */
 const MAX_NESTED_EVALUATIONS = 12;
+/** SkSL limits the call depth, and GPUs the number of uniforms. */
+const MAX_STAGE_COUNT = 16;
 /** A generator costs about as much as this many stages. */
 const GENERATOR_EVALUATIONS = 4;
 /** A filter runs at the smallest power-of-two fraction of the size that keeps this radius. */
@@ -64,6 +66,13 @@ function renderPass(context: RenderContext, chain: Chain, size: Size): SkImage {
   canvas.drawRect(toRect(FULL_FRAME), paint);
   canvas.restore();
   return surface.makeImageSnapshot();
+}
+
+function flattenChain(context: RenderContext, chain: Chain, size: Size): Chain {
+  'worklet';
+  return createImageChain(
+    trackTemporary(context, renderPass(context, chain, size)),
+  );
 }
 
 function applyImageFilter(
@@ -137,35 +146,41 @@ function applyShader(
   size: Size,
 ): Chain {
   'worklet';
-  const { sampleCount } = definition;
-  const needsPass =
-    sampleCount > 1 &&
-    input.evaluationCount > 1 &&
-    sampleCount * input.evaluationCount > MAX_NESTED_EVALUATIONS;
-  const source = needsPass
-    ? createImageChain(
-        trackTemporary(context, renderPass(context, input, size)),
-      )
-    : input;
   const stage = {
     key: `effect ${definition.type}`,
     getSource: () => buildStageSource(definition, shaderStage),
     values,
   };
   return hasFeedback(definition)
-    ? applyFeedback(context, source, id, stage, size)
-    : appendStage(source, stage, sampleCount);
+    ? applyFeedback(context, input, id, stage, size)
+    : appendStage(input, stage, definition.sampleCount);
+}
+
+function needsIntermediatePass(
+  { stages, evaluationCount }: Chain,
+  sampleCount: number,
+): boolean {
+  'worklet';
+  return (
+    stages.length >= MAX_STAGE_COUNT ||
+    (sampleCount > 1 &&
+      evaluationCount > 1 &&
+      sampleCount * evaluationCount > MAX_NESTED_EVALUATIONS)
+  );
 }
 
 function applyEffect(
   context: RenderContext,
-  input: Chain,
+  chain: Chain,
   effect: EffectPlan,
   size: Size,
 ): Chain {
   'worklet';
-  const { stage } = effect.definition;
+  const { stage, sampleCount } = effect.definition;
   const { values } = effect;
+  const input = needsIntermediatePass(chain, sampleCount)
+    ? flattenChain(context, chain, size)
+    : chain;
   switch (stage.kind) {
     case 'shader':
       return applyShader(context, input, effect, stage, size);

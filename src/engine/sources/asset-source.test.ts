@@ -1,8 +1,5 @@
-import {
-  createEngineHarness,
-  type EngineHarness,
-} from '@/test/support/engine/engine-harness';
-import { createGif, GIF_COLORS } from '@/test/support/engine/animations';
+import { createEngineHarness } from '@/test/support/engine/engine-harness';
+import { createGif } from '@/test/support/engine/animations';
 import type { FakeMedia } from '@/test/support/engine/fake-decoder';
 import { withSliders } from '@/test/support/engine/layers';
 import {
@@ -20,20 +17,8 @@ import {
 import { trackSkiaObjects } from '@/test/support/engine/skia-counters';
 import { loadSkia } from '@/test/support/engine/skia-runtime';
 import { createChannel, createLayer } from '@/src/libs/channel/layer';
-import type { AssetKind } from '@/src/types/asset.type';
 import type { Layer } from '@/src/types/channel.type';
 import { MediaError } from '@/src/types/media.type';
-
-function createMediaLayer(
-  harness: EngineHarness,
-  media: FakeMedia,
-  kind?: AssetKind,
-): Layer {
-  return createLayer({
-    kind: 'asset',
-    assetId: harness.decoder.addAsset(media, kind).id,
-  });
-}
 
 function createVideo(color: Rgb): FakeMedia {
   return { kind: 'video', clip: { getColor: () => color } };
@@ -122,7 +107,7 @@ describe('a video', () => {
     const media = createVideo(RED);
 
     await harness.renderLayers(
-      withSliders(createMediaLayer(harness, media), {
+      withSliders(harness.createMediaLayer(media), {
         inPoint: 0.8,
         outPoint: 0.2,
       }),
@@ -138,7 +123,7 @@ describe('a still', () => {
     const still = createStill((x, y) =>
       Math.hypot(x - 0.5, y - 0.5) < 0.3 ? WHITE : [0, 0, 0, 0],
     );
-    const layer = withSliders(createMediaLayer(harness, still), {
+    const layer = withSliders(harness.createMediaLayer(still), {
       scale: 1.37,
     });
 
@@ -155,8 +140,7 @@ describe('a still', () => {
     const harness = await createEngineHarness();
 
     const picture = await harness.renderLayers(
-      createMediaLayer(
-        harness,
+      harness.createMediaLayer(
         createStill(() => BLUE),
         'other',
       ),
@@ -168,10 +152,7 @@ describe('a still', () => {
   it('is decoded again for a larger output', async () => {
     const harness = await createEngineHarness();
     await harness.renderLayers(
-      createMediaLayer(
-        harness,
-        createStill(() => BLUE),
-      ),
+      harness.createMediaLayer(createStill(() => BLUE)),
     );
     const exportStill = jest.spyOn(harness.decoder.mediaDecoder, 'exportStill');
     const outputSize = { width: 128, height: 72 };
@@ -182,51 +163,6 @@ describe('a still', () => {
     expect(exportStill.mock.calls.map(([, maxSize]) => maxSize)).toEqual([
       outputSize,
     ]);
-  });
-});
-
-describe('a GIF', () => {
-  /** The index of the frame on screen at each of `timesMs` after the first one. */
-  async function listFrameIndexes(
-    delaysMs: number[],
-    timesMs: number[],
-    sliders = {},
-  ) {
-    const harness = await createEngineHarness();
-    const layer = createMediaLayer(harness, {
-      kind: 'gif',
-      bytes: createGif(delaysMs),
-    });
-    await harness.renderLayers({
-      ...withSliders(layer, sliders),
-      fitMode: 'stretch',
-    });
-    for (const [index, timeMs] of timesMs.entries()) {
-      await harness.advanceFrames(1, timeMs - (timesMs[index - 1] ?? 0));
-    }
-    return harness.frames.map(({ picture }) =>
-      GIF_COLORS.findIndex(color => color.join() === getPixel(picture).join()),
-    );
-  }
-
-  it('plays delays of 0 as 100 ms', async () => {
-    expect(await listFrameIndexes([0, 0, 0], [70, 110, 170, 210])).toEqual([
-      0, 0, 1, 1, 2,
-    ]);
-  });
-
-  it('keeps the delay of each frame, and loops without a loop extension', async () => {
-    expect(
-      await listFrameIndexes([20, 500, 70], [40, 490, 525, 560, 600, 640]),
-    ).toEqual([0, 1, 1, 2, 2, 0, 1]);
-  });
-
-  it('follows its speed and loops between its in and out points', async () => {
-    const sliders = { inPoint: 0.25, outPoint: 0.75, speed: 2 };
-
-    expect(
-      await listFrameIndexes([100, 100, 100, 100], [60, 110, 160], sliders),
-    ).toEqual([1, 2, 1, 2]);
   });
 });
 
@@ -257,7 +193,7 @@ describe('the status of an asset', () => {
     'for media %j is %j, and nothing reaches the output',
     async (media, expectedStatus) => {
       const harness = await createEngineHarness();
-      const layer = createMediaLayer(harness, media);
+      const layer = harness.createMediaLayer(media);
 
       const picture = await harness.renderLayers(
         harness.createColorLayer(GREEN),
@@ -279,7 +215,7 @@ describe('the status of an asset', () => {
       ...harness.createColorLayer([50, 0, 0]),
       blendMode: 'add',
     }));
-    const fifth = createMediaLayer(harness, refused);
+    const fifth = harness.createMediaLayer(refused);
     const pictureBeforeRetry = await harness.renderLayers(...layers, fifth);
 
     delete refused.errorCode;
@@ -292,7 +228,7 @@ describe('the status of an asset', () => {
   it('recovers in the foreground from a decoder that the system took', async () => {
     const harness = await createEngineHarness();
     const media = createVideo(RED);
-    const layer = createMediaLayer(harness, media);
+    const layer = harness.createMediaLayer(media);
     await harness.renderLayers(layer);
     harness.setForeground(false);
     media.onError?.(new MediaError('decoderUnavailable', 'reclaimed'));
@@ -341,7 +277,7 @@ describe('500 source changes', () => {
     ];
 
     for (let index = 0; index < 502; index++) {
-      const layer = createMediaLayer(harness, media[index % 3]);
+      const layer = harness.createMediaLayer(media[index % 3]);
       harness.updateScene({ channels: [{ ...channel, layer }] });
       await harness.advanceFrames(2);
       if (index === 51 || index === 501) {

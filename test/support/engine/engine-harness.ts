@@ -8,6 +8,7 @@ import { MASTER_OPACITY_SPEC } from '@/src/libs/channel/channel-sliders';
 import { createChannel, createLayer } from '@/src/libs/channel/layer';
 import { createSignal } from '@/src/libs/events/signal';
 import { createSlider } from '@/src/libs/slider/slider-ref';
+import type { AssetKind } from '@/src/types/asset.type';
 import type { Layer } from '@/src/types/channel.type';
 import type { Size } from '@/src/types/common.type';
 import type {
@@ -17,7 +18,11 @@ import type {
 import type { SceneSnapshot, ViewTarget } from '@/src/types/engine.type';
 import type { MixFrame } from '@/src/types/frame.type';
 import type { SourceStatus } from '@/src/types/source.type';
-import { createFakeDecoder, type FakeClip } from './fake-decoder';
+import {
+  createFakeDecoder,
+  type FakeClip,
+  type FakeMedia,
+} from './fake-decoder';
 import { readPicture, type Picture, type Rgb, type Rgba } from './pictures';
 import { countSkiaWork } from './skia-counters';
 import { loadSkia, Skia, viewPictures } from './skia-runtime';
@@ -141,9 +146,14 @@ export async function createEngineHarness({
     return frames[frames.length - 1]?.picture;
   }
 
-  function createClipLayer(clip: FakeClip): Layer {
-    const asset = decoder.addAsset({ kind: 'video', clip });
+  /** `kind` is the kind that the library gives the asset. */
+  function createMediaLayer(media: FakeMedia, kind?: AssetKind): Layer {
+    const asset = decoder.addAsset(media, kind);
     return createLayer({ kind: 'asset', assetId: asset.id });
+  }
+
+  function createClipLayer(clip: FakeClip): Layer {
+    return createMediaLayer({ kind: 'video', clip });
   }
 
   return {
@@ -153,6 +163,7 @@ export async function createEngineHarness({
     frames,
     updateScene,
     advanceFrames,
+    createMediaLayer,
     createClipLayer,
     detachOutput,
     dispose,
