@@ -24,12 +24,17 @@ import {
   updateChannelSlider,
 } from '@/src/store/channel.actions';
 import { connectCues } from './cue-connection';
-import { loadLauncherItem } from '@/src/store/launcher.actions';
+import {
+  deleteLauncherItem,
+  loadLauncherItem,
+} from '@/src/store/launcher.actions';
 import { loadSource } from '@/src/store/load.actions';
 import {
   skipToNextItem,
   startSlideshow,
 } from '@/src/store/slideshow-run.actions';
+import { updateSlideshow } from '@/src/store/slideshow.actions';
+import { undoLastEdit } from '@/src/store/undo.actions';
 import { removeAsset, saveAsset } from '@/src/store/useAssetStore';
 import { useChannelStore } from '@/src/store/useChannelStore';
 import {
@@ -254,7 +259,50 @@ describe('a slideshow', () => {
   });
 });
 
+describe('a slideshow that is edited while it shows its first item', () => {
+  beforeEach(() => {
+    playSlideshow(assetRecords);
+    advanceFrames(1);
+  });
+
+  it.each([
+    ['the next item is removed', ['item-0', 'item-2'], ['C', 'A']],
+    ['the shown item is removed', ['item-1', 'item-2'], ['B', 'C']],
+    ['the items are reordered', ['item-1', 'item-0', 'item-2'], ['C', 'B']],
+  ])('follows the new list when %s', (_change, itemIds, expectedAssetIds) => {
+    updateSlideshow('slideshow', { itemIds });
+
+    expect(listShownAssetIds(130)).toEqual(expectedAssetIds);
+  });
+
+  it('stops when every item is removed', () => {
+    updateSlideshow('slideshow', { itemIds: [] });
+
+    expect([getRun(), listShownAssetIds(130)]).toEqual([null, []]);
+  });
+
+  it('skips a preloaded item that is deleted from the launcher', () => {
+    deleteLauncherItem('item-1', 0);
+
+    expect(listShownAssetIds(130)).toEqual(['C', 'A']);
+  });
+});
+
 describe('a launcher load', () => {
+  it('of a clip keeps later look edits when it is undone', () => {
+    loadSource({ kind: 'asset', assetId: 'A' });
+    loadLauncherItem('item-1', 0);
+    advanceFrames(1);
+    updateChannelSlider(getChannels()[0].id, 'opacity', { value: 0.3 });
+
+    undoLastEdit();
+
+    expect(getChannels()[0].layer).toMatchObject({
+      source: { assetId: 'A' },
+      sliders: { opacity: { value: 0.3 } },
+    });
+  });
+
   it('waits for the next bar', () => {
     updateLaunchOptions({ timing: 'bar' });
     advanceFrames(10);

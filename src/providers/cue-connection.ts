@@ -1,3 +1,4 @@
+import { useLauncherStore } from '@/src/store/useLauncherStore';
 import type { Unsubscribe } from '@/src/types/common.type';
 import type { Engine, EngineEvents } from '@/src/types/engine.type';
 import type { Clock } from '@/src/types/platform.type';
@@ -5,6 +6,7 @@ import type { SourceStatus } from '@/src/types/source.type';
 import { commitCue } from '@/src/store/load.actions';
 import {
   advanceSlideshow,
+  skipDeletedItem,
   skipFailedItem,
   stopSlideshow,
 } from '@/src/store/slideshow-run.actions';
@@ -68,6 +70,11 @@ export function connectCues(
     engine.addListener('cueStarted', handleCueStart),
     engine.addListener('sourceStatus', handleSourceStatus),
     useChannelStore.subscribe(handleChannelChange),
+    useLauncherStore.subscribe((state, previousState) => {
+      if (state.records !== previousState.records) {
+        skipDeletedItem();
+      }
+    }),
   ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

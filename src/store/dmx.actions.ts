@@ -77,7 +77,7 @@ export function deleteFixture(fixtureId: string): void {
     tone: 'info',
     message: t('dmx:fixtures.deleted', { name: fixture.name }),
     action: {
-      label: t('dmx:fixtures.undo'),
+      label: t('common:undo'),
       onPress: () => {
         if (
           !useDmxStore.getState().fixtures.some(({ id }) => id === fixtureId)

@@ -96,16 +96,23 @@ export function moveLauncherItem(
   );
 }
 
+function restoreItem(item: LauncherItem, epochMs: number): void {
+  const { records } = useLauncherStore.getState();
+  if (!findItem(records, item.id)) {
+    saveRecords(writeItem(records, item, epochMs));
+  }
+}
+
+/** Shows a notice that offers to undo the deletion. */
 export function deleteLauncherItem(itemId: string, epochMs: number): void {
   editItem(itemId, (records, item) => {
-    const restoreItem = () =>
-      saveRecords(
-        writeItem(useLauncherStore.getState().records, item, epochMs),
-      );
     showNotice({
       tone: 'info',
       message: t('launcher:deleted', { name: item.name }),
-      action: { label: t('launcher:undo'), onPress: restoreItem },
+      action: {
+        label: t('common:undo'),
+        onPress: () => restoreItem(item, epochMs),
+      },
     });
     return deleteItem(records, item, epochMs);
   });

@@ -64,7 +64,7 @@ export function commitCue(
     }
     if (isUndoable) {
       pushUndoEntry(draft, {
-        kind: 'replaceLayer',
+        kind: cue.keepsLook ? 'replaceSource' : 'replaceLayer',
         channelId,
         layer: channel.layer,
       });

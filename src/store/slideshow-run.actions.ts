@@ -10,6 +10,7 @@ import {
   computeLaunchStart,
 } from '@/src/libs/launcher/launcher-cue';
 import { findItem } from '@/src/libs/launcher/launcher-records';
+import { wrap } from '@/src/libs/math/wrap';
 import {
   computeNextStart,
   getSlideshowTransition,
@@ -202,4 +203,34 @@ export function skipFailedItem(run: SlideshowRun): void {
     run.cuedIndex + 1,
     run.cuedStart,
   );
+}
+
+/** Called when the running slideshow's `itemIds` change. The item after the current one takes the cue. */
+export function followItemOrder(
+  run: SlideshowRun,
+  previousItemIds: string[],
+  itemIds: string[],
+): void {
+  if (run.currentIndex === null) {
+    cueItem({ ...run, failureCount: 0 }, 0, run.cuedStart);
+    return;
+  }
+  // If the current item was removed, the nearest earlier one stands for it.
+  const anchorId = previousItemIds
+    .slice(0, run.currentIndex + 1)
+    .filter(itemId => itemIds.includes(itemId))
+    .at(-1);
+  const nextIndex = anchorId === undefined ? 0 : itemIds.indexOf(anchorId) + 1;
+  const currentIndex = wrap(nextIndex - 1, itemIds.length);
+  cueItem({ ...run, currentIndex, failureCount: 0 }, nextIndex, run.cuedStart);
+}
+
+/** Called when the launcher changes. A cued item that was deleted must not reach the output. */
+export function skipDeletedItem(): void {
+  const state = useSlideshowStore.getState();
+  const { run } = state;
+  const slideshow = findSlideshow(state, run?.slideshowId);
+  if (run && slideshow && !findPlayableItem(slideshow.itemIds[run.cuedIndex])) {
+    skipFailedItem(run);
+  }
 }

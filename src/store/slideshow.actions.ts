@@ -3,9 +3,9 @@ import { produce } from 'immer';
 import { moveItem } from '@/src/libs/channel/undo';
 import { createId } from '@/src/libs/identifier/create-id';
 import type { Slideshow } from '@/src/types/slideshow.type';
-import { stopSlideshow } from './slideshow-run.actions';
+import { followItemOrder, stopSlideshow } from './slideshow-run.actions';
 import { showNotice } from './useNoticeStore';
-import { useSlideshowStore } from './useSlideshowStore';
+import { findSlideshow, useSlideshowStore } from './useSlideshowStore';
 
 function editSlideshows(recipe: (draft: Slideshow[]) => unknown): void {
   useSlideshowStore.setState(({ slideshows }) => ({
@@ -36,20 +36,35 @@ export function updateSlideshow(
   slideshowId: string,
   patch: Partial<Slideshow>,
 ): void {
-  useSlideshowStore.setState(({ slideshows }) => ({
-    slideshows: slideshows.map(slideshow =>
-      slideshow.id === slideshowId ? { ...slideshow, ...patch } : slideshow,
+  const state = useSlideshowStore.getState();
+  const previous = findSlideshow(state, slideshowId);
+  useSlideshowStore.setState({
+    slideshows: state.slideshows.map(slideshow =>
+      slideshow === previous ? { ...slideshow, ...patch } : slideshow,
     ),
-  }));
+  });
+  if (previous && patch.itemIds && state.run?.slideshowId === slideshowId) {
+    followItemOrder(state.run, previous.itemIds, patch.itemIds);
+  }
 }
 
 export function moveSlideshow(fromIndex: number, toIndex: number): void {
   editSlideshows(draft => moveItem(draft, fromIndex, toIndex));
 }
 
+function restoreSlideshow(slideshow: Slideshow, slideshowIndex: number): void {
+  if (!findSlideshow(useSlideshowStore.getState(), slideshow.id)) {
+    editSlideshows(draft => draft.splice(slideshowIndex, 0, slideshow));
+  }
+}
+
+/** Shows a notice that offers to undo the deletion. */
 export function deleteSlideshow(slideshow: Slideshow): void {
   const { slideshows, run } = useSlideshowStore.getState();
   const slideshowIndex = slideshows.findIndex(({ id }) => id === slideshow.id);
+  if (slideshowIndex < 0) {
+    return;
+  }
   if (run?.slideshowId === slideshow.id) {
     stopSlideshow();
   }
@@ -58,9 +73,8 @@ export function deleteSlideshow(slideshow: Slideshow): void {
     tone: 'info',
     message: t('launcher:deleted', { name: slideshow.name }),
     action: {
-      label: t('launcher:undo'),
-      onPress: () =>
-        editSlideshows(draft => draft.splice(slideshowIndex, 0, slideshow)),
+      label: t('common:undo'),
+      onPress: () => restoreSlideshow(slideshow, slideshowIndex),
     },
   });
 }
