@@ -195,6 +195,19 @@ describe('stopping', () => {
   });
 });
 
+it('does not recover a file that an earlier recorder is still finalizing', async () => {
+  const earlier = createFixture();
+  earlier.finishEncoding.mockReturnValue(new Promise(() => {}));
+  await earlier.recorder.startRecording();
+  earlier.recorder.stopRecording('background');
+  const { recorder, probeMedia, files } = createFixture();
+  probeMedia.mockRejectedValue(new MediaError('corruptFile', 'No samples'));
+
+  await recorder.recoverRecordings();
+
+  expect(files.deleteFile).not.toHaveBeenCalled();
+});
+
 describe('the launch after a kill', () => {
   beforeEach(killDuringRecording);
 

@@ -158,6 +158,10 @@ export function createRecorder(
   }
 
   async function recoverRecordings(): Promise<void> {
+    // Android can mount the app again while the previous recorder still finalizes its file.
+    if (selectIsRecorderBusy(useRecordingStore.getState())) {
+      return;
+    }
     for (const recording of useRecordingStore.getState().unfinishedRecordings) {
       if (await recoverRecording(recording, files, mediaDecoder)) {
         showNotice({ tone: 'info', message: t('recordings:recovered') });
