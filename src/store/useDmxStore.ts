@@ -4,7 +4,11 @@ import { buildSliderKey } from '@/src/libs/slider/slider-ref';
 import { definePersistence } from '@/src/libs/storage/persistence';
 import { nodeAddressSchema } from '@/src/schema/dmx-node.schema';
 import { fixtureSchema } from '@/src/schema/fixture.schema';
-import { FIXTURE_SLIDER_NAMES, type Fixture } from '@/src/types/fixture.type';
+import {
+  FIXTURE_SLIDER_NAMES,
+  type Fixture,
+  type FixtureSliderName,
+} from '@/src/types/fixture.type';
 import type { SliderRef } from '@/src/types/slider.type';
 
 export interface DmxState {
@@ -26,15 +30,22 @@ export function selectIsRigActive(state: DmxState): boolean {
   return isOutputOn && nodeAddresses.length > 0 && fixtures.length > 0;
 }
 
-/** The modulated sliders, keyed by `buildSliderKey`. Returns a new object on each call. */
+/** A fixture that follows the output ignores its color sliders. */
+function listActiveSliderNames({
+  colorSource,
+}: Fixture): readonly FixtureSliderName[] {
+  return colorSource === 'sliders' ? FIXTURE_SLIDER_NAMES : ['intensity'];
+}
+
+/** The modulated sliders that affect a light, keyed by `buildSliderKey`. Returns a new object on each call. */
 export function selectFixtureSliders(
   state: DmxState,
 ): Record<string, SliderRef> {
   return Object.fromEntries(
-    state.fixtures.flatMap(({ id, sliders }) =>
-      FIXTURE_SLIDER_NAMES.filter(name => sliders[name].modulation).map(
-        name => [buildSliderKey(id, name), sliders[name]],
-      ),
+    state.fixtures.flatMap(fixture =>
+      listActiveSliderNames(fixture)
+        .filter(name => fixture.sliders[name].modulation)
+        .map(name => [buildSliderKey(fixture.id, name), fixture.sliders[name]]),
     ),
   );
 }
