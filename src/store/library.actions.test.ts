@@ -16,6 +16,18 @@ const MEDIA: MediaDescription = {
   height: 1080,
 };
 
+const PHOTO: MediaDescription = {
+  ...MEDIA,
+  origin: 'photos',
+  sourceRef: 'ph://1',
+};
+
+function listSourceRefs(): string[] {
+  return Object.values(useAssetStore.getState().assets).map(
+    ({ sourceRef }) => sourceRef,
+  );
+}
+
 beforeEach(() => useAssetStore.setState({ assets: {} }));
 
 it('stores one asset for media that is registered twice', () => {
@@ -27,9 +39,25 @@ it('stores one asset for media that is registered twice', () => {
 });
 
 it('relinks an id that is not in the store', () => {
-  relinkAsset('deleted-id', MEDIA, 0);
+  relinkAsset('deleted-id', MEDIA, 0, { hasFile: async () => false });
 
   expect(useAssetStore.getState().assets['deleted-id']).toMatchObject(MEDIA);
+});
+
+it('keeps an imported file listed when its id is relinked', async () => {
+  const { id } = registerAsset(MEDIA, 0);
+
+  await relinkAsset(id, PHOTO, 0, { hasFile: async () => true });
+
+  expect(listSourceRefs()).toEqual([PHOTO.sourceRef, MEDIA.sourceRef]);
+});
+
+it('forgets a missing imported file when its id is relinked', async () => {
+  const { id } = registerAsset(MEDIA, 0);
+
+  await relinkAsset(id, PHOTO, 0, { hasFile: async () => false });
+
+  expect(listSourceRefs()).toEqual([PHOTO.sourceRef]);
 });
 
 it('keeps an asset whose file cannot be deleted', async () => {

@@ -1,4 +1,5 @@
 import { createId } from '@/src/libs/identifier/create-id';
+import { isImportedFile } from '@/src/libs/library/import-document';
 import type { MediaDescription } from '@/src/libs/library/media-description';
 import type { Asset } from '@/src/types/asset.type';
 import type { FileStorage } from '@/src/types/platform.type';
@@ -18,17 +19,29 @@ export function registerAsset(media: MediaDescription, epochMs: number): Asset {
   return asset;
 }
 
-/** Points `assetId` at other media. Channels and launcher items refer to the id, so they follow. */
-export function relinkAsset(
+/**
+ * Points `assetId` at other media at once. Channels and launcher items refer to the
+ * id, so they follow. An imported file that the id named stays listed under a new id.
+ */
+export async function relinkAsset(
   assetId: string,
   media: MediaDescription,
   epochMs: number,
-): void {
+  files: Pick<FileStorage, 'hasFile'>,
+): Promise<void> {
+  const replacedAsset = useAssetStore.getState().assets[assetId];
   saveAsset({
     ...media,
     id: assetId,
     addedAt: new Date(epochMs).toISOString(),
   });
+  if (
+    replacedAsset &&
+    isImportedFile(replacedAsset) &&
+    (await files.hasFile(replacedAsset.sourceRef).catch(() => true))
+  ) {
+    saveAsset({ ...replacedAsset, id: createId() });
+  }
 }
 
 /** Rejects, and keeps the asset, if its file cannot be deleted. */

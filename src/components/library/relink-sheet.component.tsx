@@ -20,10 +20,10 @@ interface RelinkSheetProps {
 /** Lets the performer choose a photo or a file in place of missing media. */
 export function RelinkSheet({ assetId, onClose }: RelinkSheetProps) {
   const { t } = useTranslation('library');
-  const { clock } = useServices();
+  const { clock, files } = useServices();
 
   function relinkMedia(media: MediaDescription) {
-    relinkAsset(assetId, media, clock.getEpochMs());
+    relinkAsset(assetId, media, clock.getEpochMs(), files);
     showNotice({
       tone: 'success',
       message: t('relink.done', { name: media.name }),

@@ -83,3 +83,13 @@ it('removes a partial copy', async () => {
   expect(result).toEqual({ isImported: false, cause: 'copyFailed' });
   expect(storedPaths.size).toBe(0);
 });
+
+it('reports the cause when the copy cannot be deleted either', async () => {
+  const { importFile, services } = createFixture();
+  services.documentPicker.copyDocument.mockRejectedValue(new Error('EIO'));
+  services.files.deleteFile = () => Promise.reject(new Error('EIO'));
+
+  const result = await importFile('Intro.mp4');
+
+  expect(result).toEqual({ isImported: false, cause: 'copyFailed' });
+});

@@ -57,7 +57,8 @@ export async function importDocument(
       },
     };
   } catch (error) {
-    await files.deleteFile(path);
+    // The caller needs `cause`, also when the copy cannot be deleted.
+    await Promise.allSettled([files.deleteFile(path)]);
     const cause = error instanceof MediaError ? error.code : 'copyFailed';
     return { isImported: false, cause };
   }
