@@ -204,6 +204,16 @@ describe('the cost of a chain', () => {
     expect(work.drawCount).toBe(2);
   });
 
+  it('is split into programs of at most 16 stages', async () => {
+    const effects = Array.from({ length: 40 }, () =>
+      createCatalogEffect('invert'),
+    );
+
+    const work = await countFrameWork(await createEngineHarness(), effects);
+
+    expect(work.drawCount).toBe(3);
+  });
+
   it('includes only a small fraction of the frame for a wide blur', async () => {
     const size = { width: 320, height: 180 };
     const blur = createCatalogEffect('blur', { radius: 1 });

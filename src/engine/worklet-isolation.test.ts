@@ -5,6 +5,7 @@ import {
   withEffects,
 } from '@/test/support/engine/layers';
 import { getPixel } from '@/test/support/engine/pictures';
+import { listNonWorklets } from '@/test/support/engine/ui-runtime';
 import { createEffect } from '@/src/libs/channel/layer';
 import type {
   ColorMatrixStage,
@@ -12,6 +13,9 @@ import type {
 } from '@/src/types/effect-definition.type';
 import { EFFECT_DEFINITIONS } from './effects/catalog';
 import { GENERATOR_DEFINITIONS } from './generators/catalog';
+import * as commands from './loop/loop-commands';
+import * as lifecycle from './loop/loop-lifecycle';
+import * as sourceSlots from './loop/source-slots';
 
 const SWAP_RED_AND_BLUE = [0, 0, 1, 0, 0, 1, 0, 0, 1, 0, 0, 0];
 
@@ -53,6 +57,18 @@ describe('the render loop, rebuilt from its worklets in another runtime', () => 
 
     expect(errors).toEqual([expect.stringContaining('not a worklet')]);
     expect(getPixel(picture)).toEqual([0, 0, 0]);
+  });
+
+  it('captures only worklets, also on paths that no test runs', () => {
+    const roots = [
+      commands,
+      lifecycle,
+      sourceSlots,
+      EFFECT_DEFINITIONS,
+      GENERATOR_DEFINITIONS,
+    ];
+
+    expect(listNonWorklets(roots)).toEqual([]);
   });
 
   it('fails when a worklet mutates captured data', async () => {

@@ -26,7 +26,7 @@ import { buildStageSource } from './stage-sources';
 
 /** A multi-sample effect that would evaluate more stages per pixel reads an intermediate image. */
 const MAX_NESTED_EVALUATIONS = 12;
-/** SkSL limits the call depth, and GPUs the number of uniforms. */
+/** OpenGL ES 3 guarantees only 224 uniform vectors, and a colour matrix takes three. */
 const MAX_STAGE_COUNT = 16;
 /** A generator costs about as much as this many stages. */
 const GENERATOR_EVALUATIONS = 4;

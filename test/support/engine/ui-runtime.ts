@@ -99,3 +99,22 @@ export const scheduleOnRN = markHostObject(
 export function makeMutable<Value>(value: Value): { value: Value } {
   return markHostObject({ value });
 }
+
+/** The names of the functions reachable from `root`, through data and closures, that are not worklets. */
+export function listNonWorklets(
+  root: unknown,
+  visited = new Set<unknown>(),
+): string[] {
+  const isReference =
+    typeof root === 'function' || (typeof root === 'object' && root !== null);
+  if (!isReference || hostObjects.has(root) || visited.has(root)) {
+    return [];
+  }
+  visited.add(root);
+  if (typeof root !== 'function') {
+    return Object.values(root).flatMap(item => listNonWorklets(item, visited));
+  }
+  return isWorklet(root)
+    ? listNonWorklets(root.__closure, visited)
+    : [root.name];
+}
