@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import { FAKE_NODE_ADDRESS } from '@/dev/fakes/dmx/fake-artnet-node';
 import type { PurchaseResult } from '@/src/types/billing.type';
-import { launchApp, test } from '../support/app';
+import { test } from '../support/app';
 import { createTestFixture } from '../support/dmx';
 import { openSettingsPage } from '../support/navigation';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, launchAtFullFrameRate } from '../support/screenshots';
 import { createSampleAsset, createShow } from '../support/show';
 
 function tapButton(page: Page, name: string | RegExp): Promise<void> {
@@ -26,7 +26,7 @@ function setStoreOnline(page: Page, isOnline: boolean): Promise<void> {
 }
 
 test('buying premium', async ({ page }) => {
-  await launchApp(page);
+  await launchAtFullFrameRate(page);
   await setStoreOnline(page, false);
   await openSettingsPage(page, 'DMX lighting');
   await captureScreen(page, 'upsell-offline');
@@ -54,7 +54,7 @@ test('buying premium', async ({ page }) => {
 });
 
 test('tips', async ({ page }) => {
-  await launchApp(page);
+  await launchAtFullFrameRate(page);
   await setStoreOnline(page, false);
   await openSettingsPage(page, 'Leave a tip');
   await captureScreen(page, 'tip-offline');
@@ -89,7 +89,7 @@ test('a rig', async ({ page }) => {
     drumPar,
   ];
   const nodeAddresses = [FAKE_NODE_ADDRESS, '192.0.2.51'];
-  await launchApp(page, {
+  await launchAtFullFrameRate(page, {
     ...createShow(createSampleAsset('Horizon')),
     documents: { dmx: { fixtures, nodeAddresses } },
     device: { premium: true },

@@ -2,13 +2,16 @@ import { beatZoomEffect } from '@/src/engine/effects/beat-zoom.effect';
 import { kaleidoscopeEffect } from '@/src/engine/effects/kaleidoscope.effect';
 import { strobeEffect } from '@/src/engine/effects/strobe.effect';
 import { createEffect } from '@/src/libs/channel/layer';
-import { launchApp, test } from '@/test/support/app';
+import { test } from '@/test/support/app';
 import { openTab } from '@/test/support/navigation';
-import { captureScreen } from '@/test/support/screenshots';
+import {
+  captureScreen,
+  launchAtFullFrameRate,
+} from '@/test/support/screenshots';
 import { createSampleAsset, createShow } from '@/test/support/show';
 
 test('effect editor', async ({ page }) => {
-  await launchApp(page, {
+  await launchAtFullFrameRate(page, {
     ...createShow(createSampleAsset('Horizon')),
     device: { 'permission/microphone': 'denied' },
   });
@@ -28,7 +31,7 @@ test('effect chain', async ({ page }) => {
     { ...createEffect(strobeEffect), bypass: true },
     { ...createEffect(beatZoomEffect), type: 'hologram' },
   ];
-  await launchApp(page, show);
+  await launchAtFullFrameRate(page, show);
   await page
     .getByRole('button', { name: 'Add effect' })
     .scrollIntoViewIfNeeded();

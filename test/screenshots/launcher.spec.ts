@@ -1,16 +1,19 @@
 import { SAMPLE_MEDIA, type SampleName } from '@/dev/media/sample-media';
 import { createLayer } from '@/src/libs/channel/layer';
-import { launchApp, test } from '@/test/support/app';
+import { test } from '@/test/support/app';
 import {
   createAssetRecords,
   createPresetRecord,
   createSlideshowOf,
 } from '@/test/support/launcher';
-import { captureScreen } from '@/test/support/screenshots';
+import {
+  captureScreen,
+  launchAtFullFrameRate,
+} from '@/test/support/screenshots';
 import { createSampleAsset, createShow } from '@/test/support/show';
 
 test('empty launcher and slideshows', async ({ page }) => {
-  await launchApp(page);
+  await launchAtFullFrameRate(page);
   await page.getByRole('tab', { name: 'Launcher' }).tap();
   await captureScreen(page, 'launcher-empty');
   await page.evaluate(() => window.preview.launcherSync.setMode('fail'));
@@ -47,7 +50,7 @@ test('full launcher and slideshows', async ({ page }) => {
       dwellUnit: 'beat',
     }),
   ];
-  await launchApp(page, {
+  await launchAtFullFrameRate(page, {
     ...createShow(assets[0]),
     assets,
     documents: { launcher: { records }, slideshows: { slideshows } },
@@ -73,6 +76,6 @@ test('full launcher and slideshows', async ({ page }) => {
 });
 
 test('unreadable storage', async ({ page }) => {
-  await launchApp(page, { device: { storageFailure: 'read' } });
+  await launchAtFullFrameRate(page, { device: { storageFailure: 'read' } });
   await captureScreen(page, 'storage-failed');
 });

@@ -1,13 +1,16 @@
 import { readFileSync } from 'node:fs';
-import { launchApp, test } from '@/test/support/app';
+import { test } from '@/test/support/app';
 import { pickFiles } from '@/test/support/library';
 import { openTab } from '@/test/support/navigation';
-import { captureScreen } from '@/test/support/screenshots';
+import {
+  captureScreen,
+  launchAtFullFrameRate,
+} from '@/test/support/screenshots';
 import { createSampleAsset, createShow } from '@/test/support/show';
 import { pressLong } from '@/test/support/touch';
 
 test('photos', async ({ page }) => {
-  await launchApp(page, createShow(createSampleAsset('Ink bloom')));
+  await launchAtFullFrameRate(page, createShow(createSampleAsset('Ink bloom')));
   await openTab(page, 'Library');
   await captureScreen(page, 'library-ask');
 
@@ -30,7 +33,7 @@ test('photos', async ({ page }) => {
 });
 
 test('files', async ({ page }) => {
-  await launchApp(page);
+  await launchAtFullFrameRate(page);
   await openTab(page, 'Library');
   await openTab(page, 'Files');
   await captureScreen(page, 'library-files-empty');

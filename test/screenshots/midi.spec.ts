@@ -1,7 +1,7 @@
-import { advanceTime, launchApp, test } from '../support/app';
+import { advanceTime, test } from '../support/app';
 import { openMidiSource, sendMidi } from '../support/midi';
 import { openSettingsPage } from '../support/navigation';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, launchAtFullFrameRate } from '../support/screenshots';
 import { createSampleAsset, createShow } from '../support/show';
 
 test('the MIDI page', async ({ page }) => {
@@ -13,7 +13,7 @@ test('the MIDI page', async ({ page }) => {
     { midiChannel: 10, note: 39, action: { kind: 'muteChannel', channelId } },
   ];
   const acceptedPeers = [{ name: 'Front of house', address: '192.0.2.31' }];
-  await launchApp(page, {
+  await launchAtFullFrameRate(page, {
     ...show,
     documents: { midi: { isNetworkMidiOn: true, noteBindings, acceptedPeers } },
   });
@@ -28,7 +28,7 @@ test('the MIDI page', async ({ page }) => {
 });
 
 test('the MIDI page with nothing connected', async ({ page }) => {
-  await launchApp(page);
+  await launchAtFullFrameRate(page);
   await page.evaluate(() => window.preview.midi.setDevices([]));
   await openSettingsPage(page, 'MIDI');
   await captureScreen(page, 'midi-empty');
@@ -42,7 +42,7 @@ test('the MIDI page with nothing connected', async ({ page }) => {
 });
 
 test('Learn', async ({ page }) => {
-  await launchApp(page, createShow(createSampleAsset('Aurora')));
+  await launchAtFullFrameRate(page, createShow(createSampleAsset('Aurora')));
   await openMidiSource(page, 'Opacity');
   await captureScreen(page, 'midi-learn-idle');
 

@@ -1,5 +1,5 @@
 import { FAKE_PEER } from '@/dev/fakes/network/fake-peer-profile';
-import { advanceTime, launchApp, test } from '../support/app';
+import { advanceTime, test } from '../support/app';
 import { expectMasterColor } from '../support/master-preview';
 import { openSettingsPage } from '../support/navigation';
 import {
@@ -9,10 +9,10 @@ import {
   submitAccessCode,
   tapSwitch,
 } from '../support/network';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, launchAtFullFrameRate } from '../support/screenshots';
 
 test('Network page', async ({ page }) => {
-  await launchApp(page, createNetworkShow(FAKE_PEER.accessCode));
+  await launchAtFullFrameRate(page, createNetworkShow(FAKE_PEER.accessCode));
   await openSettingsPage(page, 'Network');
   await captureScreen(page, 'network-off');
 
@@ -33,7 +33,7 @@ test('Network page', async ({ page }) => {
 });
 
 test('Network page without access, a network or NDI', async ({ page }) => {
-  await launchApp(page, { device: { hasNdiSdk: false } });
+  await launchAtFullFrameRate(page, { device: { hasNdiSdk: false } });
   await page.evaluate(() => {
     window.preview.midi.setLocalNetworkAccess('denied');
     window.preview.network.setIsOnline(false);
@@ -44,7 +44,7 @@ test('Network page without access, a network or NDI', async ({ page }) => {
 });
 
 test('Network Input', async ({ page }) => {
-  await launchApp(page);
+  await launchAtFullFrameRate(page);
   await openNetworkInputForm(page);
   await captureScreen(page, 'network-form');
 

@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
-import { advanceTime, expect, launchApp, test } from '@/test/support/app';
+import { advanceTime, expect, test } from '@/test/support/app';
 import { openSettings, openSettingsPage } from '@/test/support/navigation';
 import {
   captureOutput,
@@ -10,7 +10,10 @@ import {
   startRecording,
   stopRecording,
 } from '@/test/support/output';
-import { captureScreen } from '@/test/support/screenshots';
+import {
+  captureScreen,
+  launchAtFullFrameRate,
+} from '@/test/support/screenshots';
 import { createSampleAsset, createShow } from '@/test/support/show';
 import { dragTouch, startTouch } from '@/test/support/touch';
 
@@ -20,7 +23,7 @@ const SHOW = {
 };
 
 test('output and mapping', async ({ page }) => {
-  await launchApp(page, SHOW);
+  await launchAtFullFrameRate(page, SHOW);
   await page.getByRole('button', { name: 'Output & Mapping' }).tap();
   await captureScreen(page, 'output-empty');
 
@@ -64,7 +67,7 @@ test('output and mapping', async ({ page }) => {
 });
 
 test('settings and about', async ({ page }) => {
-  await launchApp(page, { device: { displays: ['projector'] } });
+  await launchAtFullFrameRate(page, { device: { displays: ['projector'] } });
   await openSettings(page);
   await captureScreen(page, 'settings');
   await page.getByRole('button', { name: 'About' }).tap();
@@ -74,7 +77,7 @@ test('settings and about', async ({ page }) => {
 });
 
 test('recording and show health', async ({ page }) => {
-  await launchApp(page, {
+  await launchAtFullFrameRate(page, {
     ...SHOW,
     selectedChannelId: null,
     device: { displays: ['projector'] },

@@ -1,5 +1,8 @@
-import { launchApp, test } from '@/test/support/app';
-import { captureScreen } from '@/test/support/screenshots';
+import { test } from '@/test/support/app';
+import {
+  captureScreen,
+  launchAtFullFrameRate,
+} from '@/test/support/screenshots';
 import { createSampleAsset, createShow } from '@/test/support/show';
 import { getPoint, startTouch } from '@/test/support/touch';
 
@@ -25,7 +28,10 @@ test('a mix and its panels', async ({ page }) => {
   };
   frontChannel.layer.blendMode = 'add';
   frontChannel.muted = true;
-  await launchApp(page, { ...show, selectedChannelId: middleChannel.id });
+  await launchAtFullFrameRate(page, {
+    ...show,
+    selectedChannelId: middleChannel.id,
+  });
   await page.getByLabel('Loading').first().waitFor({ state: 'detached' });
   await captureScreen(page, 'performance');
 
@@ -53,7 +59,7 @@ test('a mix and its panels', async ({ page }) => {
 });
 
 test('an empty show', async ({ page }) => {
-  await launchApp(page);
+  await launchAtFullFrameRate(page);
   await captureScreen(page, 'performance-empty');
 
   await page.getByRole('button', { name: 'Add an empty channel' }).tap();
@@ -66,7 +72,7 @@ test('sources that do not play', async ({ page }) => {
     ...createSampleAsset('Acid flow'),
     sourceRef: 'data:video/mp4;base64,AAAA',
   };
-  await launchApp(page, {
+  await launchAtFullFrameRate(page, {
     ...createShow(unreadableAsset, missingAsset),
     device: {
       missingUris: [missingAsset.sourceRef],

@@ -1,14 +1,17 @@
-import { launchApp, test } from '@/test/support/app';
+import { test } from '@/test/support/app';
 import { createNetworkShow } from '@/test/support/network';
 import {
   createPlayableChannel,
   openPlayableForm,
   openPlayables,
 } from '@/test/support/playables';
-import { captureScreen } from '@/test/support/screenshots';
+import {
+  captureScreen,
+  launchAtFullFrameRate,
+} from '@/test/support/screenshots';
 
 test('playables', async ({ page }) => {
-  await launchApp(page);
+  await launchAtFullFrameRate(page);
   await openPlayables(page);
   await captureScreen(page, 'playables', 30);
 
@@ -47,7 +50,10 @@ test('camera states', async ({ page }) => {
       config: { position },
     }),
   );
-  await launchApp(page, { channels, selectedChannelId: channels[0].id });
+  await launchAtFullFrameRate(page, {
+    channels,
+    selectedChannelId: channels[0].id,
+  });
   await captureScreen(page, 'camera-displaced');
 
   await page.evaluate(() =>
@@ -60,7 +66,7 @@ test('camera states', async ({ page }) => {
 });
 
 test('network input with a rejected code', async ({ page }) => {
-  await launchApp(page, createNetworkShow('00000000'));
+  await launchAtFullFrameRate(page, createNetworkShow('00000000'));
   await page.getByText('Wrong access code').waitFor();
   await captureScreen(page, 'network-controls-rejected');
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { advanceTime, launchApp, test } from '../support/app';
-import { captureScreen } from '../support/screenshots';
+import { advanceTime, test } from '../support/app';
+import { captureScreen, launchAtFullFrameRate } from '../support/screenshots';
 import { createSampleAsset, createShow } from '../support/show';
 
 async function selectOption(page: Page, name: string | RegExp) {
@@ -8,7 +8,7 @@ async function selectOption(page: Page, name: string | RegExp) {
 }
 
 test('modulation sheet', async ({ page }) => {
-  await launchApp(page, createShow(createSampleAsset('Vortex')));
+  await launchAtFullFrameRate(page, createShow(createSampleAsset('Vortex')));
   await page.getByRole('button', { name: 'Modulate Opacity' }).tap();
   await captureScreen(page, 'modulation-none');
   await selectOption(page, 'LFO');
@@ -28,7 +28,7 @@ test('modulation sheet', async ({ page }) => {
 });
 
 test('sensors that are denied or absent', async ({ page }) => {
-  await launchApp(page, {
+  await launchAtFullFrameRate(page, {
     ...createShow(createSampleAsset('Vortex')),
     device: { 'permission/microphone': 'denied' },
   });
@@ -43,7 +43,7 @@ test('sensors that are denied or absent', async ({ page }) => {
 });
 
 test('tempo tools and Auto-BPM', async ({ page }) => {
-  await launchApp(page, {
+  await launchAtFullFrameRate(page, {
     ...createShow(createSampleAsset('Vortex')),
     selectedChannelId: null,
   });

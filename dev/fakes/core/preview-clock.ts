@@ -1,5 +1,6 @@
 import { createSignal } from '@/src/libs/events/signal';
 import type { FrameScheduler } from '@/src/types/platform.type';
+import { createDeviceSetting } from './device-setting';
 import { createFakeClock } from './fake-clock';
 
 const DISPLAY_INTERVAL_MS = 1000 / 60;
@@ -25,13 +26,18 @@ export function createPreviewClock() {
   const frameScheduler: FrameScheduler = {
     startFrames: displayRefresh.addListener,
   };
+  /** When set, a refresh advances the clock by this much, however long it took to draw. */
+  const fixedStepMs = createDeviceSetting<number | null>(
+    'fixedStepMs',
+    null,
+  ).getValue();
   let isPaused = false;
   let lastWallTimeMs = performance.now();
 
   function followWallTime() {
     const elapsedMs = performance.now() - lastWallTimeMs;
     lastWallTimeMs += elapsedMs;
-    if (!isPaused) {
+    if (!isPaused && fixedStepMs === null) {
       clock.advanceTime(elapsedMs);
     }
   }
@@ -40,6 +46,7 @@ export function createPreviewClock() {
     requestAnimationFrame(refreshDisplay);
     followWallTime();
     if (!isPaused) {
+      clock.advanceTime(fixedStepMs ?? 0);
       displayRefresh.emit();
     }
   }
