@@ -132,6 +132,8 @@ test('a set built on a fresh install plays, records and returns after a relaunch
     await sendMidi(page, [0xb0, FADER_CC, 0]);
     await pollLitRegions(page).toEqual({ inside: false, outside: false });
     await openSettingsPage(page, 'Recordings');
-    await expect(page.getByRole('button', { name: '0:02 · 720p' })).toBeVisible();
+    await expect(
+      page.getByRole('button', { name: '0:02 · 720p' }),
+    ).toBeVisible();
   });
 });

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { FAKE_NODE_ADDRESS } from '@/dev/fakes/dmx/fake-artnet-node';
+import { ART_NET_PORT } from '@/src/libs/artnet/artnet-packet';
 import type { PurchaseResult } from '@/src/types/billing.type';
-import { test } from '../support/app';
+import { advanceTime, test } from '../support/app';
 import { createTestFixture } from '../support/dmx';
 import { openSettingsPage } from '../support/navigation';
 import { captureScreen, launchAtFullFrameRate } from '../support/screenshots';
@@ -121,4 +122,34 @@ test('a rig', async ({ page }) => {
   await page.getByLabel('IP address', { exact: true }).fill('192.168.1');
   await tapButton(page, /^Add$/);
   await captureScreen(page, 'dmx-node-form');
+});
+
+test('a store that has not answered', async ({ page }) => {
+  await launchAtFullFrameRate(page);
+  await page.evaluate(() => window.preview.dmx.billing.setIsStalled(true));
+  await openSettingsPage(page, 'DMX lighting');
+  await captureScreen(page, 'upsell-loading');
+
+  await tapButton(page, 'Close');
+  await tapButton(page, /^Restore purchases/);
+  await captureScreen(page, 'settings-restoring');
+
+  await tapButton(page, /^Leave a tip/);
+  await captureScreen(page, 'tip-loading');
+});
+
+test('the Art-Net port in use', async ({ page }) => {
+  const fixtures = [
+    createTestFixture({ name: 'Upstage left truss, second from the end' }),
+  ];
+  await launchAtFullFrameRate(page, {
+    documents: { dmx: { fixtures, nodeAddresses: [FAKE_NODE_ADDRESS] } },
+  });
+  await page.evaluate(port => {
+    window.preview.midi.occupyPort(port);
+    window.preview.dmx.billing.changeEntitlement(true);
+  }, ART_NET_PORT);
+  await openSettingsPage(page, 'DMX lighting');
+  await advanceTime(page, 2000, 1000);
+  await captureScreen(page, 'dmx-port-busy');
 });

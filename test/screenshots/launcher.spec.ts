@@ -79,3 +79,22 @@ test('unreadable storage', async ({ page }) => {
   await launchAtFullFrameRate(page, { device: { storageFailure: 'read' } });
   await captureScreen(page, 'storage-failed');
 });
+
+test('a new slideshow with an empty launcher', async ({ page }) => {
+  await launchAtFullFrameRate(page);
+  await page.getByRole('tab', { name: 'Launcher' }).tap();
+  await page.getByRole('button', { name: 'Slideshows and transitions' }).tap();
+  await page.getByRole('button', { name: 'New slideshow' }).first().tap();
+  await captureScreen(page, 'slideshow-editor-empty');
+  await page.getByRole('button', { name: 'Add items' }).tap();
+  await captureScreen(page, 'slideshow-item-picker-empty');
+});
+
+test('a slow cloud', async ({ page }) => {
+  await launchAtFullFrameRate(page, createShow(createSampleAsset('Horizon')));
+  await page.evaluate(() => window.preview.launcherSync.setMode('slow'));
+  await page.getByRole('button', { name: 'Channel menu' }).tap();
+  await page.getByRole('button', { name: 'Save to Launcher' }).tap();
+  await page.getByRole('tab', { name: 'Launcher' }).tap();
+  await captureScreen(page, 'launcher-sync-pending');
+});

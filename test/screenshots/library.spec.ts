@@ -65,3 +65,24 @@ test('files', async ({ page }) => {
   await page.getByRole('button', { name: 'Delete' }).tap();
   await captureScreen(page, 'library-delete');
 });
+
+test('a photo library that is empty, failing or slow', async ({ page }) => {
+  await launchAtFullFrameRate(page, {
+    device: { 'permission/photos': 'granted' },
+  });
+  await page.evaluate(() => window.preview.library.setPhotoCount(0));
+  await openTab(page, 'Library');
+  await captureScreen(page, 'library-photos-empty');
+
+  await openTab(page, 'Files');
+  await page.evaluate(() => window.preview.library.setIsFailing(true));
+  await openTab(page, 'Photos');
+  await captureScreen(page, 'library-photos-failed');
+
+  await page.evaluate(() => {
+    window.preview.library.setIsFailing(false);
+    window.preview.library.setIsStalled(true);
+  });
+  await page.getByRole('button', { name: 'Retry' }).tap();
+  await captureScreen(page, 'library-photos-loading');
+});

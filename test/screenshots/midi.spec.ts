@@ -1,3 +1,4 @@
+import { CONTROL_PORTS } from '@/src/libs/rtp-midi/rtp-midi-listener';
 import { advanceTime, test } from '../support/app';
 import { openMidiSource, sendMidi } from '../support/midi';
 import { openSettingsPage } from '../support/navigation';
@@ -53,4 +54,18 @@ test('Learn', async ({ page }) => {
   await advanceTime(page, 10_000, 5000);
   await page.getByLabel('CC number').fill('200');
   await captureScreen(page, 'midi-learn-timed-out');
+});
+
+test('network MIDI with its ports in use', async ({ page }) => {
+  await launchAtFullFrameRate(page);
+  await page.evaluate(
+    ports => ports.forEach(port => window.preview.midi.occupyPort(port)),
+    CONTROL_PORTS,
+  );
+  await openSettingsPage(page, 'MIDI');
+  await page.getByRole('switch', { name: /^Allow connections/ }).tap();
+  await page
+    .getByText('Other apps are using its ports')
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'midi-network-failed');
 });

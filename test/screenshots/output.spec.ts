@@ -106,3 +106,11 @@ test('recording and show health', async ({ page }) => {
   await page.getByRole('button', { name: 'Delete' }).tap();
   await captureScreen(page, 'recordings-delete');
 });
+
+test('4K without its display', async ({ page }) => {
+  await launchAtFullFrameRate(page, {
+    documents: { settings: { resolution: '4k', fps: 30 } },
+  });
+  await openSettings(page);
+  await captureScreen(page, 'settings-4k-fallback');
+});

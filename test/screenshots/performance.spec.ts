@@ -1,4 +1,5 @@
-import { test } from '@/test/support/app';
+import { SAMPLE_MEDIA } from '@/dev/media/sample-media';
+import { advanceTime, test } from '@/test/support/app';
 import {
   captureScreen,
   launchAtFullFrameRate,
@@ -91,4 +92,39 @@ test('sources that do not play', async ({ page }) => {
   }
   await page.getByRole('button', { name: 'Channel 1,' }).tap();
   await captureScreen(page, 'performance-failed-and-full');
+});
+
+test('a clip that downloads from the cloud', async ({ page }) => {
+  await launchAtFullFrameRate(page, {
+    device: { 'permission/photos': 'granted' },
+  });
+  await advanceTime(page, 0);
+  await page.evaluate(
+    uri => window.preview.media.setCloudUris([uri]),
+    SAMPLE_MEDIA.Embers.uri,
+  );
+  await page.getByRole('button', { name: 'Open Library' }).tap();
+  await page.getByRole('button', { name: 'Embers' }).tap();
+  await captureScreen(page, 'performance-downloading', 12);
+});
+
+test('long names and every badge', async ({ page }) => {
+  const asset = {
+    ...createSampleAsset('Horizon'),
+    name: 'Main stage backdrop, final version for the summer tour 2027',
+  };
+  await launchAtFullFrameRate(page, {
+    ...createShow(asset),
+    device: { displays: ['unnamedXga'] },
+  });
+  await page.getByRole('button', { name: 'Master preview' }).tap();
+  await page.getByRole('switch', { name: 'Freeze' }).tap();
+  await page.getByRole('switch', { name: 'Blackout', exact: true }).tap();
+  await page.getByRole('button', { name: 'Channel 1,' }).tap();
+  await page.evaluate(() => window.preview.output.setThermalState('critical'));
+  await page.getByRole('button', { name: 'Start recording' }).tap();
+  await captureScreen(page, 'performance-badges');
+
+  await page.getByRole('button', { name: 'Channel menu' }).tap();
+  await captureScreen(page, 'performance-menu-long-name');
 });

@@ -25,6 +25,7 @@ const SAMPLE_NAMES: SampleName[] = [
   'Light bars',
   'Acid flow',
   'Ripples',
+  'Aurora',
 ];
 const ANIMATION_MS = 1000;
 /** From and to, as x and y fractions of the display. */
@@ -43,8 +44,8 @@ function createLaunchState() {
   selectedChannel.layer.effects = [createEffect(kaleidoscopeEffect)];
   selectedChannel.layer.sliders.opacity = {
     value: 1,
-    min: 0.3,
-    max: 0.9,
+    min: 0.15,
+    max: 0.55,
     modulation: {
       source: 'lfo',
       lfoShape: 'sine',
@@ -54,18 +55,15 @@ function createLaunchState() {
     },
   };
   frontChannel.layer.blendMode = 'add';
-  frontChannel.layer.sliders.opacity.value = 0.2;
+  frontChannel.layer.sliders.opacity.value = 0.1;
   const presets = ['Opening', 'First drop'].map((name, index) =>
     createPresetRecord(
       name,
       index - 2,
-      createLayer({ kind: 'asset', assetId: assets[index * 2].id }),
+      createLayer({ kind: 'asset', assetId: assets[index * 5].id }),
     ),
   );
-  const records = [
-    ...presets,
-    ...createAssetRecords([assets[1], ...assets.slice(3)]),
-  ];
+  const records = [...presets, ...createAssetRecords(assets.slice(1))];
   return {
     assets,
     channels,
@@ -115,5 +113,8 @@ test('the README image', async ({ page }) => {
       img { border-radius: 12px; }
     </style>
     ${imageTags.join('')}`);
-  await montagePage.screenshot({ path: 'docs/images/screenshot.jpg', quality: 86 });
+  await montagePage.screenshot({
+    path: 'docs/images/screenshot.jpg',
+    quality: 86,
+  });
 });

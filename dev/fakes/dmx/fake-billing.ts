@@ -17,6 +17,8 @@ const PRODUCTS: Product[] = [
 export interface FakeBilling extends Billing {
   setPurchaseResult(result: PurchaseResult): void;
   setOnline(isOnline: boolean): void;
+  /** Requests made while this is set never settle. */
+  setIsStalled(isStalled: boolean): void;
   /** An approval, a purchase on another device or a refund. */
   changeEntitlement(isPremium: boolean): void;
 }
@@ -28,8 +30,12 @@ export function createFakeBilling(
   const premiumChange = createSignal<[boolean]>();
   let purchaseResult: PurchaseResult = 'success';
   let isOnline = true;
+  let isStalled = false;
 
   async function queryStore<Value>(value: Value): Promise<Value> {
+    if (isStalled) {
+      return new Promise(() => {});
+    }
     if (!isOnline) {
       throw new Error('The fake store is offline');
     }
@@ -57,6 +63,9 @@ export function createFakeBilling(
     },
     setOnline(nextIsOnline) {
       isOnline = nextIsOnline;
+    },
+    setIsStalled(nextIsStalled) {
+      isStalled = nextIsStalled;
     },
     changeEntitlement(isPremium) {
       entitlement.setValue(isPremium);

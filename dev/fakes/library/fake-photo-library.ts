@@ -28,6 +28,7 @@ export function createFakePhotoLibrary({ services }: CoreFakes) {
   let items = SAMPLE_ITEMS;
   let selectedCount = LIMITED_SELECTION_SIZE;
   let isFailing = false;
+  let isStalled = false;
 
   function assertAvailable(): void {
     if (isFailing) {
@@ -43,6 +44,9 @@ export function createFakePhotoLibrary({ services }: CoreFakes) {
   const photoLibrary: PhotoLibrary = {
     async listPhotos(cursor, pageSize) {
       assertAvailable();
+      if (isStalled) {
+        return new Promise(() => {});
+      }
       const isLimited = services.permissions.getStatus('photos') === 'limited';
       const readableItems = isLimited ? items.slice(0, selectedCount) : items;
       const startIndex = Number(cursor ?? 0);
@@ -67,6 +71,10 @@ export function createFakePhotoLibrary({ services }: CoreFakes) {
     /** Makes `listPhotos` and `saveVideo` reject. */
     setIsFailing: (value: boolean) => {
       isFailing = value;
+    },
+    /** Calls of `listPhotos` made while this is set never settle. */
+    setIsStalled: (value: boolean) => {
+      isStalled = value;
     },
     getSavedVideoUris: () => savedVideoUris,
   };

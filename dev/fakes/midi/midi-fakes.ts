@@ -19,6 +19,12 @@ const TICKS_PER_BEAT = 24;
 interface MidiControls extends Pick<FakeMidiInput, 'setDevices' | 'sendBytes'> {
   networkPeer: ReturnType<typeof createFakeMidiPeer>;
   setLocalNetworkAccess(access: LocalNetworkAccess): void;
+  /** Another app on this device binds the UDP port. */
+  occupyPort(port: number): void;
+}
+
+function occupyPort(port: number): void {
+  fakeUdp.openSocket({ port, onBind: () => {}, onDatagram: () => {} });
 }
 
 function createKnob(
@@ -67,7 +73,13 @@ export const createMidiFakes: FakeGroupFactory<
 
   return {
     services: { discovery: fakeDiscovery, midiInput, udp: fakeUdp },
-    controls: { setDevices, sendBytes, networkPeer, setLocalNetworkAccess },
+    controls: {
+      setDevices,
+      sendBytes,
+      networkPeer,
+      setLocalNetworkAccess,
+      occupyPort,
+    },
     panelControls: [
       {
         kind: 'choice',
