@@ -9,6 +9,8 @@ import {
 import { resolvePermissionStatus } from '@/src/libs/permission/permission-status';
 import type { PermissionName, Permissions } from '@/src/types/platform.type';
 
+type SystemResults = Awaited<ReturnType<typeof checkMultiple>>;
+
 interface PermissionGroup {
   required: Permission[];
   /** Granted alone when the performer selects some photos. */
@@ -41,26 +43,38 @@ function getPermissionGroups(): Record<PermissionName, PermissionGroup> {
 
 export function createPermissions(): Permissions {
   const groups = getPermissionGroups();
-  const requestedNames = new Set<PermissionName>();
+  /** Excludes a permission whose first prompt is still open, which is not a refusal yet. */
+  const answeredNames = new Set<PermissionName>();
+  let lastRequest: Promise<unknown> = Promise.resolve();
 
-  async function queryStatus(
-    name: PermissionName,
-    query: typeof checkMultiple,
-  ) {
+  function listPermissions(name: PermissionName): Permission[] {
     const { required, partial } = groups[name];
-    const results = await query(partial ? [...required, partial] : required);
+    return partial ? [...required, partial] : required;
+  }
+
+  function resolveStatus(name: PermissionName, results: SystemResults) {
+    const { required, partial } = groups[name];
     return resolvePermissionStatus(
       required.map(permission => results[permission]),
       partial && results[partial],
-      requestedNames.has(name),
+      answeredNames.has(name),
     );
   }
 
+  async function showPrompt(name: PermissionName) {
+    const results = await requestMultiple(listPermissions(name));
+    answeredNames.add(name);
+    return resolveStatus(name, results);
+  }
+
   return {
-    checkPermission: name => queryStatus(name, checkMultiple),
+    checkPermission: async name =>
+      resolveStatus(name, await checkMultiple(listPermissions(name))),
+    // Android refuses a request while another prompt is open, so each waits for the previous one.
     requestPermission: name => {
-      requestedNames.add(name);
-      return queryStatus(name, requestMultiple);
+      const request = lastRequest.then(() => showPrompt(name));
+      lastRequest = request.catch(() => undefined);
+      return request;
     },
     openSystemSettings: () => openSettings(),
   };
