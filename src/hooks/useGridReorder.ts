@@ -53,7 +53,7 @@ export function useGridReorder(
       x: x + liftTranslation.get().x,
       y: y + liftTranslation.get().y + scrollDistance,
     };
-  }, [layout, lift]);
+  });
 
   useAnimatedReaction(
     () => {
@@ -65,7 +65,6 @@ export function useGridReorder(
         scheduleOnRN(setToIndex, index);
       }
     },
-    [layout, tileCount],
   );
 
   const autoScroll = useFrameCallback(() => {

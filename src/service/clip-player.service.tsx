@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import Video, { ViewType } from 'react-native-video';
+import Video from 'react-native-video';
 import type { ClipPlayerProps } from '@/src/types/library.type';
 
 export function ClipPlayer({
@@ -20,8 +20,6 @@ export function ClipPlayer({
       disableFocus
       // AirPlay and a wired display belong to the mix.
       allowsExternalPlayback={false}
-      // A surface view ignores the sheet's transform and rounded corners.
-      viewType={ViewType.TEXTURE}
       style={StyleSheet.absoluteFill}
     />
   );

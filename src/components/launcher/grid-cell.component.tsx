@@ -64,7 +64,7 @@ export function GridCell({
         { scale: withTiming(isLifted ? LIFT_SCALE : 1, SETTLE_TIMING) },
       ],
     };
-  }, [isLifted, layout, tileIndex]);
+  });
   const swipeStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: swipeOffset.get() }],
   }));

@@ -42,7 +42,6 @@ function WindowedGrid({
         scheduleOnRN(setTopRowIndex, rowIndex);
       }
     },
-    [rowHeight],
   );
 
   const firstIndex = (topRowIndex - OVERSCAN_ROW_COUNT) * layout.columnCount;

@@ -1,4 +1,4 @@
-import { TextInput, type StyleProp, type TextStyle } from 'react-native';
+import { TextInput, View, type StyleProp, type TextStyle } from 'react-native';
 import Animated, {
   useAnimatedProps,
   type DerivedValue,
@@ -21,13 +21,15 @@ export function LiveText({ text, label, style }: LiveTextProps) {
     defaultValue: text.get(),
   }));
   return (
-    <AnimatedTextInput
-      aria-label={label}
-      readOnly
-      pointerEvents="none"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      animatedProps={animatedProps}
-      style={[{ padding: 0 }, TABULAR_DIGITS, style]}
-    />
+    // Android ignores `pointerEvents` on a text input.
+    <View pointerEvents="none">
+      <AnimatedTextInput
+        aria-label={label}
+        readOnly
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        animatedProps={animatedProps}
+        style={[{ padding: 0 }, TABULAR_DIGITS, style]}
+      />
+    </View>
   );
 }

@@ -72,7 +72,8 @@ export function SliderRow({
         <SliderLabel label={label} onDoubleTap={resetValue} />
         <View
           accessible
-          role="slider"
+          // iOS gives `role="slider"` no trait, so VoiceOver could not adjust it.
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuetext={valueText}
           accessibilityActions={[

@@ -27,9 +27,10 @@ export function SubTabs<Value extends string>({
           >
             <Text
               numberOfLines={1}
+              // With a line height, as in `text-sm`, iOS can shrink text that fits to 4 pt.
               adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_FONT_SCALE}
-              className={`text-sm font-semibold ${isSelected ? 'text-secondary' : 'text-typography-muted'}`}
+              className={`text-[14px] font-semibold ${isSelected ? 'text-secondary' : 'text-typography-muted'}`}
             >
               {option.label}
             </Text>
