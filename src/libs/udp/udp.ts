@@ -26,7 +26,7 @@ export interface DatagramSocket {
   close(): unknown;
 }
 
-/** Android's thread pool can run a close ahead of earlier sends, so a socket closes after this delay. */
+/** On Android, a close discards the sends that are still queued, so a socket closes after this delay. */
 export const CLOSE_DELAY_MS = 100;
 
 /** Resolves with true on `eventName`, and with false on an error. */
