@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { createFakeAppLifecycle } from '@/dev/fakes/core/fake-app-lifecycle';
 import { createFakeClock } from '@/dev/fakes/core/fake-clock';
 import {
   createFakeArtNetNode,
@@ -7,7 +8,6 @@ import {
 import { LOCAL_ADDRESS } from '@/dev/fakes/midi/fake-discovery';
 import { createFakeUdpNetwork } from '@/dev/fakes/midi/fake-udp';
 import { POLL_INTERVAL_MS } from '@/src/libs/artnet/artnet-dmx';
-import { createSignal } from '@/src/libs/events/signal';
 import {
   deleteFixture,
   removeNode,
@@ -33,10 +33,9 @@ function createSetup() {
   const network = createFakeUdpNetwork();
   const udp = network.createHost(LOCAL_ADDRESS);
   const node = createFakeArtNetNode(network);
-  const foregroundChange = createSignal<[boolean]>();
+  const { appLifecycle, setIsForeground } = createFakeAppLifecycle();
 
   function connect(): void {
-    const appLifecycle = { onForegroundChange: foregroundChange.addListener };
     connection = connectDmx({ appLifecycle, clock, udp });
   }
 
@@ -46,7 +45,7 @@ function createSetup() {
     connection.writeSample(createSample(() => color));
     clock.advanceTime(1000);
   }
-  return { clock, network, udp, node, foregroundChange, connect, showColor };
+  return { clock, network, udp, node, setIsForeground, connect, showColor };
 }
 
 async function startLitRig() {
@@ -113,9 +112,9 @@ it.each([
 });
 
 it('keeps sending after the app returns to the foreground', async () => {
-  const { node, foregroundChange, showColor } = await startLitRig();
+  const { node, setIsForeground, showColor } = await startLitRig();
 
-  foregroundChange.emit(true);
+  setIsForeground(true);
   await showColor([1, 2, 3]);
 
   expect(node.getChannels(0, 3)).toEqual([1, 2, 3]);

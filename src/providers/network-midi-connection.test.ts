@@ -1,6 +1,7 @@
 import '@/src/locales/i18n';
 import { setImmediate } from 'node:timers/promises';
 import fc from 'fast-check';
+import { createFakeAppLifecycle } from '@/dev/fakes/core/fake-app-lifecycle';
 import { createFakeClock } from '@/dev/fakes/core/fake-clock';
 import {
   createFakeDiscovery,
@@ -12,7 +13,6 @@ import {
   FAKE_PEER_SSRC,
 } from '@/dev/fakes/midi/fake-midi-peer';
 import { createFakeUdpNetwork } from '@/dev/fakes/midi/fake-udp';
-import { createSignal } from '@/src/libs/events/signal';
 import { createMidi } from '@/src/libs/midi/midi';
 import {
   APPLE_MIDI_SERVICE,
@@ -41,7 +41,7 @@ async function createSetup(busyPorts: number[] = []) {
   const network = createFakeUdpNetwork();
   const udp = network.createHost(LOCAL_ADDRESS);
   const discovery = createFakeDiscovery();
-  const foregroundChange = createSignal<[boolean]>();
+  const { appLifecycle, setIsForeground } = createFakeAppLifecycle();
   const midi = createMidi(createFakeMidiInput(clock));
   const onControlChange = jest.fn();
   midi.onControlChange(onControlChange);
@@ -49,7 +49,7 @@ async function createSetup(busyPorts: number[] = []) {
     udp.openSocket({ port, onBind: jest.fn(), onDatagram: jest.fn() }),
   );
   disconnect = connectNetworkMidi(midi, 'Beamdeck', {
-    appLifecycle: { onForegroundChange: foregroundChange.addListener },
+    appLifecycle,
     clock,
     discovery,
     udp,
@@ -73,7 +73,7 @@ async function createSetup(busyPorts: number[] = []) {
   return {
     clock,
     discovery,
-    foregroundChange,
+    setIsForeground,
     onControlChange,
     connectPeer,
     fillPendingSessions,
@@ -238,7 +238,7 @@ describe('an accepted peer', () => {
     const setup = await createSetup();
     const peer = await setup.connectPeer();
 
-    setup.foregroundChange.emit(true);
+    setup.setIsForeground(true);
     await setImmediate();
     peer.sendBytes(CONTROL_BYTES);
 

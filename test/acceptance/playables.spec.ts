@@ -122,6 +122,28 @@ test('the camera follows its channel, the foreground and other apps', async ({
   await pollRunningCamera(page).toBeNull();
 });
 
+test('a lost camera restarts on a return to an app that stayed in the foreground', async ({
+  page,
+}) => {
+  await launchApp(page, {
+    channels: [
+      createPlayableChannel({
+        id: 'camera',
+        type: 'camera',
+        config: { position: 'back' },
+      }),
+    ],
+  });
+  await advanceTime(page, 0);
+  await page.evaluate(() => window.preview.playable.setIsCameraBusy(true));
+  await expect(page.getByText("The camera isn't available")).toBeVisible();
+  await page.evaluate(() => window.preview.playable.setIsCameraBusy(false));
+
+  await page.evaluate(() => window.preview.device.resumeApp());
+
+  await pollRunningCamera(page).toBe('back');
+});
+
 test('a rejected access code is corrected from the channel panel', async ({
   page,
 }) => {

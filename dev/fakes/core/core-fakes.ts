@@ -1,5 +1,4 @@
 import { version } from '@/package.json';
-import { createSignal } from '@/src/libs/events/signal';
 import type {
   PermissionName,
   PermissionStatus,
@@ -11,6 +10,7 @@ import {
 } from '@/test/fakes/fake-launcher-sync';
 import type { PanelControl } from '../fake-group.type';
 import { createDeviceSetting } from './device-setting';
+import { createFakeAppLifecycle } from './fake-app-lifecycle';
 import { createFakeFiles } from './fake-files';
 import { createFakeKeyValueStorage } from './fake-key-value-storage';
 import { createFakeMediaDecoder } from './fake-media-decoder';
@@ -38,24 +38,18 @@ export function createCoreFakes() {
   const permissions = createFakePermissions();
   const mediaDecoder = createFakeMediaDecoder(files, clock);
   const launcherSync = createFakeLauncherSync();
-  const foregroundChange = createSignal<[boolean]>();
+  const { appLifecycle, setIsForeground, resumeApp } = createFakeAppLifecycle();
   const totalMemoryBytes = createDeviceSetting('totalMemoryBytes', 6e9);
 
   /** The performer leaves for the system settings, changes a permission and returns. */
   function changePermission(name: PermissionName, status: PermissionStatus) {
-    foregroundChange.emit(false);
+    setIsForeground(false);
     permissions.setStatus(name, status);
-    foregroundChange.emit(true);
+    setIsForeground(true);
   }
 
   const services = {
-    appLifecycle: {
-      onForegroundChange: foregroundChange.addListener,
-      onResume: (listener: () => void) =>
-        foregroundChange.addListener(
-          isForeground => isForeground && listener(),
-        ),
-    },
+    appLifecycle,
     clock,
     deviceInfo: {
       getTotalMemoryBytes: totalMemoryBytes.getValue,
@@ -78,7 +72,8 @@ export function createCoreFakes() {
     media: mediaDecoder,
     launcherSync,
     device: {
-      setIsForeground: foregroundChange.emit,
+      setIsForeground,
+      resumeApp,
       setTotalMemoryBytes: totalMemoryBytes.setValue,
     },
   };

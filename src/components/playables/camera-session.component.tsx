@@ -65,11 +65,7 @@ export function CameraSession({
       setAttemptCount(count => count + 1);
     }
     const stopRequests = useCameraStore.subscribe(replaceSession);
-    const stopLifecycle = appLifecycle.onForegroundChange(hasReturned => {
-      if (hasReturned) {
-        replaceSession();
-      }
-    });
+    const stopLifecycle = appLifecycle.onResume(replaceSession);
     return () => {
       stopRequests();
       stopLifecycle();

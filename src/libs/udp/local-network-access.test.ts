@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
+import { createFakeAppLifecycle } from '@/dev/fakes/core/fake-app-lifecycle';
 import { createFakeClock } from '@/dev/fakes/core/fake-clock';
 import { createFakeDiscovery } from '@/dev/fakes/midi/fake-discovery';
-import { createSignal } from '@/src/libs/events/signal';
 import type { LocalNetworkAccess } from '@/src/types/discovery.type';
 import {
   RECHECK_DELAY_MS,
@@ -11,13 +11,12 @@ import {
 async function startWatching(access: LocalNetworkAccess) {
   const clock = createFakeClock();
   const discovery = createFakeDiscovery();
-  const foregroundChange = createSignal<[boolean]>();
-  const appLifecycle = { onForegroundChange: foregroundChange.addListener };
+  const { appLifecycle, setIsForeground } = createFakeAppLifecycle();
   const listener = jest.fn();
   discovery.setLocalNetworkAccess(access);
   watchLocalNetworkAccess({ appLifecycle, clock, discovery }, listener);
   await setImmediate();
-  return { clock, discovery, foregroundChange, listener };
+  return { clock, discovery, setIsForeground, listener };
 }
 
 it('reports a denial that comes after the first check timed out', async () => {
@@ -31,11 +30,11 @@ it('reports a denial that comes after the first check timed out', async () => {
 });
 
 it('reports access that was granted in the system settings', async () => {
-  const { discovery, foregroundChange, listener } =
+  const { discovery, setIsForeground, listener } =
     await startWatching('denied');
 
   discovery.setLocalNetworkAccess('granted');
-  foregroundChange.emit(true);
+  setIsForeground(true);
   await setImmediate();
 
   expect(listener).toHaveBeenLastCalledWith('granted');

@@ -1,4 +1,4 @@
-import { createSignal } from '@/src/libs/events/signal';
+import { createFakeAppLifecycle } from '@/dev/fakes/core/fake-app-lifecycle';
 import { RECONNECT_INTERVAL_MS } from '@/src/libs/stream/stream-protocol';
 import {
   rememberAccessCode,
@@ -26,7 +26,7 @@ let closeSource = () => {};
 function openSource(codecOverrides: Partial<StreamCodec> = {}) {
   const fixture = createStreamFixture();
   const sender = fixture.startSender();
-  const foregroundChange = createSignal<[boolean]>();
+  const { appLifecycle, setIsForeground } = createFakeAppLifecycle();
   const decodedUnits: AccessUnit[] = [];
   const decoders = new Set<(error: Error) => void>();
   const layer: { source?: CreateFrameSource; status?: SourceStatus } = {};
@@ -34,7 +34,7 @@ function openSource(codecOverrides: Partial<StreamCodec> = {}) {
     {
       clock: fixture.clock,
       tcp: fixture.network.createTcp(VIEWER_HOST),
-      appLifecycle: { onForegroundChange: foregroundChange.addListener },
+      appLifecycle,
       deviceInfo: {
         getDeviceName: () => 'Bar',
         getAppVersion: () => '1',
@@ -67,7 +67,6 @@ function openSource(codecOverrides: Partial<StreamCodec> = {}) {
     fixture.clock.advanceTime(durationMs);
     await new Promise(setImmediate);
   }
-  const setIsForeground = foregroundChange.emit;
   return {
     ...fixture,
     sender,

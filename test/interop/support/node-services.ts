@@ -1,6 +1,7 @@
 import dgram from 'node:dgram';
+import { createFakeAppLifecycle } from '@/dev/fakes/core/fake-app-lifecycle';
 import { createUdp } from '@/src/libs/udp/udp';
-import type { AppLifecycle, Clock } from '@/src/types/platform.type';
+import type { Clock } from '@/src/types/platform.type';
 
 const clock: Clock = {
   getTimeMs: () => performance.now(),
@@ -15,7 +16,7 @@ const clock: Clock = {
   },
 };
 
-const appLifecycle: AppLifecycle = { onForegroundChange: () => () => {} };
+const { appLifecycle } = createFakeAppLifecycle();
 
 /** The app's own UDP code over Node's sockets, for scripts that run in a network namespace. */
 export const nodeServices = {
