@@ -23,7 +23,7 @@ function checkPermissions(): string[] {
   );
   return compareLists(
     'AndroidManifest.xml',
-    findCaptures(manifest, /android\.permission\.(\w+)/g),
+    findCaptures(manifest, /android\.permission\.(\w+)"(?! tools:node="remove")/g),
     ['INTERNET', ...requestedNames],
   );
 }

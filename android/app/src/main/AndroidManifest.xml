@@ -17,6 +17,8 @@
         android:name="android.permission.WRITE_EXTERNAL_STORAGE"
         android:maxSdkVersion="28"
         tools:node="replace" />
+    <!-- Media3 declares it, and plays without it. -->
+    <uses-permission android:name="android.permission.WAKE_LOCK" tools:node="remove" />
 
     <!-- The permissions would otherwise make this hardware a requirement. -->
     <uses-feature android:name="android.hardware.camera" android:required="false" />
