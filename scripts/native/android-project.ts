@@ -23,7 +23,10 @@ function checkPermissions(): string[] {
   );
   return compareLists(
     'AndroidManifest.xml',
-    findCaptures(manifest, /android\.permission\.(\w+)"(?! tools:node="remove")/g),
+    findCaptures(
+      manifest,
+      /android\.permission\.(\w+)"(?! tools:node="remove")/g,
+    ),
     ['INTERNET', ...requestedNames],
   );
 }
