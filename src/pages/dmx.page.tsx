@@ -5,7 +5,7 @@ import { DmxOutputRow } from '@/src/components/dmx/dmx-output-row.component';
 import { FixtureFormSheet } from '@/src/components/dmx/fixture-form-sheet.component';
 import { FixtureList } from '@/src/components/dmx/fixture-list.component';
 import { NodeList } from '@/src/components/dmx/node-list.component';
-import { LocalNetworkCard } from '@/src/components/network-access/local-network-card.component';
+import { LocalNetworkCard } from '@/src/components/network/local-network-card.component';
 import { EmptyState } from '@/src/components/ui/empty-state.component';
 import { Page } from '@/src/components/ui/page.component';
 import { suggestPatch } from '@/src/libs/dmx/fixture';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { LocalNetworkCard } from '@/src/components/network-access/local-network-card.component';
+import { LocalNetworkCard } from '@/src/components/network/local-network-card.component';
 import { OutputToggles } from '@/src/components/network/output-toggles.component';
 import { PeerList } from '@/src/components/network/peer-list.component';
 import { SenderAccess } from '@/src/components/network/sender-access.component';

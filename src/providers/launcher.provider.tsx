@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
 import { useEngine } from '@/src/hooks/useEngine';
 import { useLauncherItems } from '@/src/hooks/useLauncherItems';
-import { useChannelName } from '@/src/hooks/useLayerName';
+import { useChannelName } from '@/src/hooks/useChannelName';
 import { useSavePreset } from '@/src/hooks/useSavePreset';
 import { useServices } from '@/src/hooks/useServices';
 import { getThumbnailPath } from '@/src/libs/launcher/thumbnail-path';

@@ -1,7 +1,8 @@
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { createBlackSource } from '@/src/engine/sources/network/black-source';
 import { useEngine } from '@/src/hooks/useEngine';
+import { useIsForeground } from '@/src/hooks/useIsForeground';
 import { useServices } from '@/src/hooks/useServices';
 import { startNdiOutput } from '@/src/libs/stream/ndi-output';
 import { parsePeerRecords } from '@/src/libs/stream/peer-record';
@@ -25,16 +26,11 @@ import { connectSender } from './network/sender-connection';
 export function NetworkProvider({ children }: PropsWithChildren) {
   const services = useServices();
   const engine = useEngine();
-  const [isForeground, setIsForeground] = useState(true);
+  const isForeground = useIsForeground();
   const isServing = useNetworkStore(selectIsServing);
   const isNdiEnabled = useNetworkStore(state => state.isNdiEnabled);
   const isScanning = useNetworkStore(state => state.peerScanCount > 0);
   const outputFormat = useSettingsStore(useShallow(selectEffectiveFormat));
-
-  useEffect(
-    () => services.appLifecycle.onForegroundChange(setIsForeground),
-    [services],
-  );
 
   useEffect(
     () =>

@@ -5,7 +5,7 @@ import { useMicrophoneAccess } from '@/src/hooks/useMicrophoneAccess';
 import { useSensorDemand } from '@/src/hooks/useSensorDemand';
 import { useServices } from '@/src/hooks/useServices';
 import { computeMotionAxes } from '@/src/libs/motion/motion-axes';
-import { connectMicrophone } from '@/src/store/sensor.actions';
+import { connectMicrophone } from './microphone-connection';
 import {
   expireTempoEstimate,
   reportSwitchTime,

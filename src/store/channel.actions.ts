@@ -1,5 +1,5 @@
+import { moveElement } from '@/src/libs/array/move-element';
 import { createChannel } from '@/src/libs/channel/layer';
-import { moveItem } from '@/src/libs/channel/undo';
 import type {
   BlendMode,
   ChannelSliderName,
@@ -42,7 +42,7 @@ export function moveChannel(channelId: string, toIndex: number): void {
   editChannel(channelId, (channel, draft) => {
     const channelIndex = draft.channels.indexOf(channel);
     if (channelIndex !== toIndex) {
-      moveItem(draft.channels, channelIndex, toIndex);
+      moveElement(draft.channels, channelIndex, toIndex);
       pushUndoEntry(draft, { kind: 'moveChannel', channelId, channelIndex });
     }
   });

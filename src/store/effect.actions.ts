@@ -1,6 +1,7 @@
 import { t } from 'i18next';
+import { moveElement } from '@/src/libs/array/move-element';
 import { createEffect } from '@/src/libs/channel/layer';
-import { applyUndoEntry, moveItem } from '@/src/libs/channel/undo';
+import { applyUndoEntry } from '@/src/libs/channel/undo';
 import { getEffectName } from '@/src/libs/effect/effect-names';
 import { clamp } from '@/src/libs/math/clamp';
 import { createSlider } from '@/src/libs/slider/slider-ref';
@@ -57,7 +58,7 @@ export function addEffect(
 /** A `toIndex` outside the chain moves the effect to the nearest end. */
 export function moveEffect(effectId: string, toIndex: number): void {
   editEffectChannel(effectId, ({ layer: { effects } }, effectIndex) => {
-    moveItem(effects, effectIndex, clamp(toIndex, 0, effects.length - 1));
+    moveElement(effects, effectIndex, clamp(toIndex, 0, effects.length - 1));
   });
 }
 

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import {
-  buildEncoderFormat,
+  selectRecordingFormat,
   createUnfinishedRecording,
   MIN_FREE_BYTES,
   RECORDINGS_DIRECTORY,
@@ -75,7 +75,7 @@ export function createRecorder(
       return null;
     }
     const format = selectEffectiveFormat(useSettingsStore.getState());
-    const encoderFormat = buildEncoderFormat(format);
+    const encoderFormat = selectRecordingFormat(format);
     const recording = createUnfinishedRecording(
       format.resolution,
       clock.getEpochMs(),

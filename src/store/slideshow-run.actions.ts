@@ -25,6 +25,7 @@ import { cancelCue, reportSwitch, setCue } from './load.actions';
 import {
   findChannel,
   selectSelectedChannel,
+  showBudgetNotice,
   useChannelStore,
 } from './useChannelStore';
 import { recordItemLoad, useLauncherStore } from './useLauncherStore';
@@ -124,10 +125,7 @@ export function startSlideshow(slideshow: Slideshow, timeMs: number): boolean {
     ...items.map(item => computeItemMissingUnits(item, channel)),
   );
   if (missingUnits > 0) {
-    showNotice({
-      tone: 'warning',
-      message: t('show:budgetFull', { count: missingUnits }),
-    });
+    showBudgetNotice(missingUnits);
     return false;
   }
   stopSlideshow();

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { produce } from 'immer';
-import { moveItem } from '@/src/libs/channel/undo';
+import { moveElement } from '@/src/libs/array/move-element';
 import { createId } from '@/src/libs/identifier/create-id';
 import type { Slideshow } from '@/src/types/slideshow.type';
 import { followItemOrder, stopSlideshow } from './slideshow-run.actions';
@@ -49,7 +49,7 @@ export function updateSlideshow(
 }
 
 export function moveSlideshow(fromIndex: number, toIndex: number): void {
-  editSlideshows(draft => moveItem(draft, fromIndex, toIndex));
+  editSlideshows(draft => moveElement(draft, fromIndex, toIndex));
 }
 
 function restoreSlideshow(slideshow: Slideshow, slideshowIndex: number): void {

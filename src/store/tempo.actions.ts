@@ -20,11 +20,8 @@ import {
   estimateSwitcherTempo,
 } from '@/src/libs/tempo/switcher-tempo';
 import { appendTap } from '@/src/libs/tempo/tap-tempo';
-import type {
-  BpmSource,
-  MidiClockMessage,
-  TempoEstimate,
-} from '@/src/types/tempo.type';
+import type { ClockEvent } from '@/src/types/midi.type';
+import type { BpmSource, TempoEstimate } from '@/src/types/tempo.type';
 import type { SwitchTrigger } from './useChannelStore';
 import { useTempoStore } from './useTempoStore';
 
@@ -141,10 +138,7 @@ export function expireTempoEstimate(timeMs: number): void {
   }
 }
 
-export function reportMidiClock(
-  message: MidiClockMessage,
-  timeMs: number,
-): void {
+export function reportMidiClock(message: ClockEvent, timeMs: number): void {
   const { estimate, isSongStart } = midiClockTracker.processMessage(
     message,
     timeMs,

@@ -69,6 +69,13 @@ function updateCueLooks(
   });
 }
 
+export function showBudgetNotice(missingUnits: number): void {
+  showNotice({
+    tone: 'warning',
+    message: t('show:budgetFull', { count: missingUnits }),
+  });
+}
+
 /**
  * Applies `recipe` as one atomic change. A change that raises the cost past the
  * budget is refused with a notice. Returns whether the change was applied.
@@ -80,10 +87,7 @@ export function editShow(recipe: (draft: ChannelState) => void): boolean {
   const format = selectEffectiveFormat(useSettingsStore.getState());
   const missingUnits = computeMissingUnits(nextCost, format);
   if (missingUnits > 0 && nextCost > selectShowCost(state)) {
-    showNotice({
-      tone: 'warning',
-      message: t('show:budgetFull', { count: missingUnits }),
-    });
+    showBudgetNotice(missingUnits);
     return false;
   }
   useChannelStore.setState(nextState, true);

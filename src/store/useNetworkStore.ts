@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { create } from 'zustand';
+import { acquireReference } from '@/src/libs/events/reference-count';
 import { createId } from '@/src/libs/identifier/create-id';
 import { definePersistence } from '@/src/libs/storage/persistence';
 import { ACCESS_CODE_PATTERN } from '@/src/libs/stream/access-code';
@@ -125,14 +126,9 @@ export function setPeers(peers: Peer[]): void {
 
 /** Keeps `peers` current until the returned function is called. */
 export function requestPeerScan(): Unsubscribe {
-  let isActive = true;
-  setState(state => ({ peerScanCount: state.peerScanCount + 1 }));
-  return () => {
-    if (isActive) {
-      isActive = false;
-      setState(state => ({ peerScanCount: state.peerScanCount - 1 }));
-    }
-  };
+  return acquireReference(delta =>
+    setState(state => ({ peerScanCount: state.peerScanCount + delta })),
+  );
 }
 
 export function setInputState(inputId: string, input: NetworkInputState): void {

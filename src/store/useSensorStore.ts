@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { SILENT_LEVELS, type BandLevels } from '@/src/libs/audio/band-analyser';
+import { acquireReference } from '@/src/libs/events/reference-count';
 import type { Unsubscribe } from '@/src/types/common.type';
 
 interface SensorState {
@@ -21,14 +22,9 @@ export const useSensorStore = create<SensorState>(() => ({
 export const audioLevelStore = create<BandLevels>(() => SILENT_LEVELS);
 
 export function registerAudioView(): Unsubscribe {
-  const addViews = (count: number) =>
+  return acquireReference(delta =>
     useSensorStore.setState(state => ({
-      audioViewCount: state.audioViewCount + count,
-    }));
-  let isRegistered = true;
-  addViews(1);
-  return () => {
-    addViews(isRegistered ? -1 : 0);
-    isRegistered = false;
-  };
+      audioViewCount: state.audioViewCount + delta,
+    })),
+  );
 }

@@ -10,5 +10,3 @@ export interface TempoEstimate {
   /** The `Clock` time of a recent beat, or null when the source has no phase. */
   beatTimeMs: number | null;
 }
-
-export type MidiClockMessage = 'tick' | 'start' | 'continue' | 'stop';

@@ -1,3 +1,4 @@
+import { joinWithLengths } from '@/src/libs/native/nal-units';
 import { NAL_LENGTH_BYTES } from '@/src/libs/stream/flv-format';
 import type { Encoder } from '@/src/libs/stream/broadcaster';
 import type { Clock } from '@/src/types/platform.type';
@@ -16,10 +17,7 @@ const KEYFRAME_INTERVAL_MS = 2000;
 
 /** An access unit whose one NAL unit is `payload`. */
 export function wrapPayload(payload: Uint8Array): Uint8Array {
-  const data = new Uint8Array(NAL_LENGTH_BYTES + payload.length);
-  new DataView(data.buffer).setUint32(0, payload.length);
-  data.set(payload, NAL_LENGTH_BYTES);
-  return data;
+  return joinWithLengths([payload]);
 }
 
 export function unwrapPayload(data: Uint8Array): Uint8Array {

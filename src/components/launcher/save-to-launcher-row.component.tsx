@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/src/components/ui/list-row.component';
-import { useChannelName } from '@/src/hooks/useLayerName';
+import { useChannelName } from '@/src/hooks/useChannelName';
 import { useSavePreset } from '@/src/hooks/useSavePreset';
 import { useServices } from '@/src/hooks/useServices';
 import { createId } from '@/src/libs/identifier/create-id';

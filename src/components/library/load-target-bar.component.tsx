@@ -6,7 +6,7 @@ import { EngineView } from '@/src/components/engine/engine-view.component';
 import { Button } from '@/src/components/ui/button.component';
 import { Icon } from '@/src/components/ui/icon.component';
 import { useChannelIndex } from '@/src/hooks/useChannelValue';
-import { useChannelName } from '@/src/hooks/useLayerName';
+import { useChannelName } from '@/src/hooks/useChannelName';
 import { selectChannel } from '@/src/store/channel.actions';
 import { useChannelStore } from '@/src/store/useChannelStore';
 

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { EmptyState } from '@/src/components/ui/empty-state.component';
+import { useOpenSettingsAction } from '@/src/hooks/useOpenSettingsAction';
 import { usePermission } from '@/src/hooks/usePermission';
-import { useServices } from '@/src/hooks/useServices';
 import { PhotoGrid } from './photo-grid.component';
 import type { PhotoHandlers } from './photo-tile.component';
 
 /** The photo grid, or the card that asks for access to it. */
 export function PhotoBrowser(handlers: PhotoHandlers) {
-  const { t } = useTranslation(['library', 'common']);
-  const { permissions } = useServices();
+  const { t } = useTranslation('library');
+  const openSettingsAction = useOpenSettingsAction();
   const { status, requestPermission } = usePermission('photos');
 
   if (status === undefined) {
@@ -34,10 +34,7 @@ export function PhotoBrowser(handlers: PhotoHandlers) {
           icon="image-lock-outline"
           title={t('photos.deniedTitle')}
           hint={t('photos.deniedHint')}
-          action={{
-            label: t('common:openSettings'),
-            onPress: permissions.openSystemSettings,
-          }}
+          action={openSettingsAction}
         />
       )}
     </ScrollView>

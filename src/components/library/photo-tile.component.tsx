@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Badge } from '@/src/components/ui/badge.component';
-import { formatDuration } from '@/src/libs/library/format-duration';
+import { formatDuration } from '@/src/libs/text/format-duration';
 import type { MediaDescription } from '@/src/libs/library/media-description';
 import { describePhoto } from '@/src/libs/library/photo-asset';
 import type { PhotoItem } from '@/src/types/library.type';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LocalNetworkCard } from '@/src/components/network-access/local-network-card.component';
+import { LocalNetworkCard } from '@/src/components/network/local-network-card.component';
 import { Button } from '@/src/components/ui/button.component';
 import { IconButton } from '@/src/components/ui/icon-button.component';
 import { ListRow } from '@/src/components/ui/list-row.component';

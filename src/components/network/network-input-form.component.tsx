@@ -1,7 +1,7 @@
 import { Controller, type FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LocalNetworkCard } from '@/src/components/network-access/local-network-card.component';
+import { LocalNetworkCard } from './local-network-card.component';
 import { Button } from '@/src/components/ui/button.component';
 import { ListRow } from '@/src/components/ui/list-row.component';
 import { StatusCard } from '@/src/components/ui/status-card.component';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/src/components/ui/badge.component';
 import { useRecordingElapsedSec } from '@/src/hooks/useRecordingElapsedSec';
-import { formatDuration } from '@/src/libs/library/format-duration';
+import { formatDuration } from '@/src/libs/text/format-duration';
 import { useOutputStore } from '@/src/store/useOutputStore';
 import { useSettingsStore } from '@/src/store/useSettingsStore';
 import { useShowHealthStore } from '@/src/store/useShowHealthStore';

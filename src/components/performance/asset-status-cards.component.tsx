@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { RelinkSheet } from '@/src/components/library/relink-sheet.component';
 import { ProgressBar } from '@/src/components/ui/progress-bar.component';
 import { StatusCard } from '@/src/components/ui/status-card.component';
+import { useOpenSettingsAction } from '@/src/hooks/useOpenSettingsAction';
 import { usePermission } from '@/src/hooks/usePermission';
-import { useServices } from '@/src/hooks/useServices';
 import { STATUS_ICONS } from './source-status-overlay.component';
 
 export function MissingMediaCard({ assetId }: { assetId: string }) {
@@ -26,16 +26,13 @@ export function MissingMediaCard({ assetId }: { assetId: string }) {
 }
 
 export function PhotoAccessCard() {
-  const { t } = useTranslation(['performance', 'library', 'common']);
-  const { permissions } = useServices();
+  const { t } = useTranslation(['performance', 'library']);
+  const openSettingsAction = useOpenSettingsAction();
   const { status, requestPermission } = usePermission('photos');
   const action =
     status === 'undetermined'
       ? { label: t('library:photos.askAction'), onPress: requestPermission }
-      : {
-          label: t('common:openSettings'),
-          onPress: permissions.openSystemSettings,
-        };
+      : openSettingsAction;
   return (
     <StatusCard
       icon={STATUS_ICONS.permissionDenied.icon}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/src/components/ui/icon-button.component';
 import { useChannelSource } from '@/src/hooks/useChannelSource';
 import { useChannelValue } from '@/src/hooks/useChannelValue';
-import { useChannelName } from '@/src/hooks/useLayerName';
+import { useChannelName } from '@/src/hooks/useChannelName';
 import { toggleMute, togglePause } from '@/src/store/channel.actions';
 import { ChannelMenuSheet } from './channel-menu-sheet.component';
 import { PanelHeader } from './panel-header.component';

@@ -4,7 +4,7 @@ import { NoteLearnRow } from '@/src/components/midi/note-learn-row.component';
 import { ListRow } from '@/src/components/ui/list-row.component';
 import { Sheet } from '@/src/components/ui/sheet.component';
 import { useChannelMoves } from '@/src/hooks/useChannelMoves';
-import { useChannelName } from '@/src/hooks/useLayerName';
+import { useChannelName } from '@/src/hooks/useChannelName';
 import { deleteChannel } from '@/src/store/channel.actions';
 import { showUndoNotice } from '@/src/store/undo-notice.actions';
 

@@ -13,7 +13,7 @@ import { TileFace } from '@/src/components/ui/tile.component';
 import { useChannelMoves } from '@/src/hooks/useChannelMoves';
 import { useChannelSource } from '@/src/hooks/useChannelSource';
 import { useChannelIndex, useChannelValue } from '@/src/hooks/useChannelValue';
-import { useChannelName } from '@/src/hooks/useLayerName';
+import { useChannelName } from '@/src/hooks/useChannelName';
 import { selectChannel } from '@/src/store/channel.actions';
 import { useChannelDragStore } from '@/src/store/useChannelDragStore';
 import { useChannelStore } from '@/src/store/useChannelStore';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StatusCard } from '@/src/components/ui/status-card.component';
+import { useOpenSettingsAction } from '@/src/hooks/useOpenSettingsAction';
 import { usePermission } from '@/src/hooks/usePermission';
-import { useServices } from '@/src/hooks/useServices';
 
 /** Explains a denied or absent camera. Draws nothing otherwise. */
 export function CameraPermissionCard() {
-  const { t } = useTranslation(['playables', 'common']);
-  const { permissions } = useServices();
+  const { t } = useTranslation('playables');
+  const openSettingsAction = useOpenSettingsAction();
   const { status } = usePermission('camera');
 
   if (status === 'unavailable') {
@@ -24,10 +24,7 @@ export function CameraPermissionCard() {
         icon="camera-lock-outline"
         title={t('camera.denied.title')}
         hint={t('camera.denied.hint')}
-        action={{
-          label: t('common:openSettings'),
-          onPress: () => permissions.openSystemSettings(),
-        }}
+        action={openSettingsAction}
       />
     );
   }

@@ -1,5 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Controller, useForm, useWatch, type Control } from 'react-hook-form';
+import {
+  Controller,
+  FormProvider,
+  useForm,
+  useWatch,
+  type Control,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { z } from 'zod';
@@ -19,7 +25,7 @@ import {
 } from '@/src/types/playable.type';
 import type { PlayableSheetProps } from './playable-sheet.type';
 import { TextPreview } from './text-preview.component';
-import { ColorField, FontField } from './text-style-fields.component';
+import { TextStyleFields } from './text-style-fields.component';
 
 type CountdownConfig = PlayableConfigs['countdown'];
 type FormValues = z.input<typeof countdownFormSchema>;
@@ -79,7 +85,7 @@ export function CountdownSheet({
   onClose,
 }: PlayableSheetProps<CountdownConfig>) {
   const { t } = useTranslation('playables');
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(countdownFormSchema),
     values: {
       minutes: String(Math.floor(durationSec / 60)),
@@ -87,6 +93,7 @@ export function CountdownSheet({
       ...otherValues,
     },
   });
+  const { control, handleSubmit } = form;
   const submitForm = handleSubmit(values => onSubmit(values));
   if (!isOpen) {
     return null;
@@ -119,20 +126,9 @@ export function CountdownSheet({
           />
         )}
       />
-      <Controller
-        control={control}
-        name="font"
-        render={({ field }) => (
-          <FontField value={field.value} onChange={field.onChange} />
-        )}
-      />
-      <Controller
-        control={control}
-        name="color"
-        render={({ field }) => (
-          <ColorField value={field.value} onChange={field.onChange} />
-        )}
-      />
+      <FormProvider {...form}>
+        <TextStyleFields />
+      </FormProvider>
     </Sheet>
   );
 }

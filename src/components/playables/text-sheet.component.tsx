@@ -1,5 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Controller, useForm, useWatch, type Control } from 'react-hook-form';
+import {
+  Controller,
+  FormProvider,
+  useForm,
+  useWatch,
+  type Control,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/src/components/ui/button.component';
@@ -12,7 +18,7 @@ import {
 import type { PlayableConfigs } from '@/src/types/playable.type';
 import type { PlayableSheetProps } from './playable-sheet.type';
 import { TextPreview } from './text-preview.component';
-import { ColorField, FontField } from './text-style-fields.component';
+import { TextStyleFields } from './text-style-fields.component';
 
 type TextConfig = PlayableConfigs['text'];
 
@@ -41,10 +47,11 @@ export function TextSheet({
   onClose,
 }: PlayableSheetProps<TextConfig>) {
   const { t } = useTranslation('playables');
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(textFormSchema),
     values: config,
   });
+  const { control, handleSubmit } = form;
   const submitForm = handleSubmit(values => onSubmit(values));
   if (!isOpen) {
     return null;
@@ -82,20 +89,9 @@ export function TextSheet({
         />
         <DraftPreview control={control} />
       </View>
-      <Controller
-        control={control}
-        name="font"
-        render={({ field }) => (
-          <FontField value={field.value} onChange={field.onChange} />
-        )}
-      />
-      <Controller
-        control={control}
-        name="color"
-        render={({ field }) => (
-          <ColorField value={field.value} onChange={field.onChange} />
-        )}
-      />
+      <FormProvider {...form}>
+        <TextStyleFields />
+      </FormProvider>
     </Sheet>
   );
 }

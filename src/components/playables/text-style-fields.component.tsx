@@ -1,17 +1,18 @@
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Chips } from '@/src/components/ui/chips.component';
 import { SectionHeader } from '@/src/components/ui/section-header.component';
-import { TEXT_COLORS, TEXT_FONTS } from '@/src/libs/playable/text-style';
+import {
+  TEXT_COLORS,
+  TEXT_FONTS,
+  type TextStyle,
+} from '@/src/libs/playable/text-style';
 
 const COLOR_NAMES = Object.keys(TEXT_COLORS) as (keyof typeof TEXT_COLORS)[];
 
-interface FieldProps {
-  value: string;
-  onChange: (value: string) => void;
-}
-
-export function FontField({ value, onChange }: FieldProps) {
+function FontField() {
+  const { field } = useController<TextStyle>({ name: 'font' });
   const { t } = useTranslation('playables');
   return (
     <>
@@ -22,14 +23,15 @@ export function FontField({ value, onChange }: FieldProps) {
           value: font,
           label: t(`style.fonts.${font}`),
         }))}
-        value={value}
-        onChange={onChange}
+        value={field.value}
+        onChange={field.onChange}
       />
     </>
   );
 }
 
-export function ColorField({ value, onChange }: FieldProps) {
+function ColorField() {
+  const { field } = useController<TextStyle>({ name: 'color' });
   const { t } = useTranslation('playables');
   return (
     <>
@@ -46,9 +48,9 @@ export function ColorField({ value, onChange }: FieldProps) {
               key={colorName}
               role="radio"
               aria-label={t(`style.colors.${colorName}`)}
-              aria-checked={color === value}
-              onPress={() => onChange(color)}
-              className={`h-11 w-11 items-center justify-center rounded-full border-2 active:opacity-70 ${color === value ? 'border-secondary' : 'border-transparent'}`}
+              aria-checked={color === field.value}
+              onPress={() => field.onChange(color)}
+              className={`h-11 w-11 items-center justify-center rounded-full border-2 active:opacity-70 ${color === field.value ? 'border-secondary' : 'border-transparent'}`}
             >
               <View
                 className="h-8 w-8 rounded-full border border-track"
@@ -58,6 +60,16 @@ export function ColorField({ value, onChange }: FieldProps) {
           );
         })}
       </View>
+    </>
+  );
+}
+
+/** Edits `font` and `color` of the enclosing `FormProvider`. */
+export function TextStyleFields() {
+  return (
+    <>
+      <FontField />
+      <ColorField />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AssetThumbnail } from '@/src/components/library/asset-thumbnail.component';
 import { ListRow } from '@/src/components/ui/list-row.component';
-import { formatDuration } from '@/src/libs/library/format-duration';
+import { formatDuration } from '@/src/libs/text/format-duration';
 import { getRecordingName } from '@/src/store/recording.actions';
 import type { Recording } from '@/src/types/recording.type';
 

@@ -6,6 +6,7 @@ import { Button } from '@/src/components/ui/button.component';
 import { IconButton } from '@/src/components/ui/icon-button.component';
 import { Icon } from '@/src/components/ui/icon.component';
 import { Sheet } from '@/src/components/ui/sheet.component';
+import { useOpenSettingsAction } from '@/src/hooks/useOpenSettingsAction';
 import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import { useServices } from '@/src/hooks/useServices';
 import { getRecordingName, loadRecording } from '@/src/store/recording.actions';
@@ -52,7 +53,8 @@ export function RecordingSheet({
 }: RecordingSheetProps) {
   const { t } = useTranslation(['recordings', 'common']);
   const navigation = useNavigation();
-  const { files, permissions, photoLibrary } = useServices();
+  const { files, photoLibrary } = useServices();
+  const openSettingsAction = useOpenSettingsAction();
   const [isSaving, setIsSaving] = useState(false);
   const uri = files.getUri(recording.filePath);
 
@@ -71,10 +73,7 @@ export function RecordingSheet({
       showNotice({
         tone: 'error',
         message: t('saveToPhotosFailed'),
-        action: {
-          label: t('common:openSettings'),
-          onPress: () => permissions.openSystemSettings(),
-        },
+        action: openSettingsAction,
       });
     }
     setIsSaving(false);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StatusCard } from '@/src/components/ui/status-card.component';
+import { useOpenSettingsAction } from '@/src/hooks/useOpenSettingsAction';
 import { usePermission } from '@/src/hooks/usePermission';
-import { useServices } from '@/src/hooks/useServices';
 import { useSensorStore } from '@/src/store/useSensorStore';
 
 /** Explains why no sound arrives. Renders nothing while the microphone works. */
@@ -10,8 +10,8 @@ export function MicrophoneNotice({
 }: {
   className?: string;
 }) {
-  const { t } = useTranslation(['tempo', 'common']);
-  const { permissions } = useServices();
+  const { t } = useTranslation('tempo');
+  const openSettingsAction = useOpenSettingsAction();
   const { status, requestPermission } = usePermission('microphone');
   const isInterrupted = useSensorStore(state => state.isAudioInterrupted);
   const reason = isInterrupted ? 'interrupted' : status;
@@ -23,10 +23,7 @@ export function MicrophoneNotice({
       label: t('microphone.undetermined.action'),
       onPress: requestPermission,
     },
-    denied: {
-      label: t('common:openSettings'),
-      onPress: () => permissions.openSystemSettings(),
-    },
+    denied: openSettingsAction,
     unavailable: undefined,
     interrupted: undefined,
   };

@@ -1,4 +1,4 @@
-import { sanitizeName } from '@/src/libs/stream/peer-identity';
+import { sanitizeName } from '@/src/libs/text/sanitize-name';
 
 /** A DNS-SD instance name has at most 63 bytes. */
 export const MAX_NAME_BYTES = 63;

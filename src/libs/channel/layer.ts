@@ -3,7 +3,6 @@ import { createSliders } from '@/src/libs/slider/slider-ref';
 import type { Channel, ChannelSource, Layer } from '@/src/types/channel.type';
 import type { EffectDefinition } from '@/src/types/effect-definition.type';
 import type { Effect } from '@/src/types/effect.type';
-import type { SliderRef } from '@/src/types/slider.type';
 import { CHANNEL_SLIDER_SPECS } from './channel-sliders';
 
 export function createLayer(source: ChannelSource = { kind: 'none' }): Layer {
@@ -65,17 +64,4 @@ export function copyLayer(layer: Layer): Layer {
       : layer.source;
   const effects = layer.effects.map(effect => ({ ...effect, id: createId() }));
   return { ...layer, loadId: createId(), source, effects };
-}
-
-/** The sliders of the look, the generator and the effects. */
-export function listLayerSliders(layer: Layer): SliderRef[] {
-  const { source } = layer;
-  const generatorParams =
-    source.kind === 'playable' && source.playable.type === 'generator'
-      ? source.playable.config.params
-      : {};
-  const effectParams = layer.effects.map(effect => effect.params);
-  return [layer.sliders, generatorParams, ...effectParams].flatMap(sliders =>
-    Object.values<SliderRef>(sliders),
-  );
 }

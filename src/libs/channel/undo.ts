@@ -1,3 +1,4 @@
+import { moveElement } from '@/src/libs/array/move-element';
 import type { Channel, Layer } from '@/src/types/channel.type';
 import type { Effect } from '@/src/types/effect.type';
 import { combineLayers } from './layer';
@@ -15,14 +16,6 @@ export type UndoEntry =
       effectIndex: number;
     };
 
-export function moveItem<Item>(
-  items: Item[],
-  fromIndex: number,
-  toIndex: number,
-): void {
-  items.splice(toIndex, 0, ...items.splice(fromIndex, 1));
-}
-
 /** Mutates the draft `channels`. An entry whose channel is gone changes nothing. */
 export function applyUndoEntry(channels: Channel[], entry: UndoEntry): void {
   if (entry.kind === 'deleteChannel') {
@@ -35,7 +28,7 @@ export function applyUndoEntry(channels: Channel[], entry: UndoEntry): void {
   }
   switch (entry.kind) {
     case 'moveChannel':
-      moveItem(channels, channels.indexOf(channel), entry.channelIndex);
+      moveElement(channels, channels.indexOf(channel), entry.channelIndex);
       break;
     case 'replaceSource':
       channel.layer = combineLayers(channel.layer, entry.layer);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { moveItem } from '@/src/libs/channel/undo';
+import { moveElement } from '@/src/libs/array/move-element';
 import {
   computeGridLayout,
   findNearestIndex,
@@ -31,7 +31,7 @@ it('shows during a drag the order that the drop produces', () => {
       fc.nat(9),
       (tileIndex, fromIndex, toIndex) => {
         const tileIndices = [...Array(10).keys()];
-        moveItem(tileIndices, fromIndex, toIndex);
+        moveElement(tileIndices, fromIndex, toIndex);
 
         expect(getDisplacedIndex(tileIndex, fromIndex, toIndex)).toBe(
           tileIndices.indexOf(tileIndex),

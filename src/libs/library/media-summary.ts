@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { formatDuration } from './format-duration';
+import { formatDuration } from '@/src/libs/text/format-duration';
 import type { MediaDescription } from './media-description';
 
 /** For example "Video · 0:18 · 1920 × 1080". */

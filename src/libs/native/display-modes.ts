@@ -1,8 +1,9 @@
 import type { AttachedDisplay } from '@/modules/beamdeck-native/src/specs/ExternalDisplay.nitro';
+import { RESOLUTION_SIZES } from '@/src/libs/output-format/output-format';
 import type { Size } from '@/src/types/common.type';
 import type { Display } from '@/src/types/output.type';
 
-const UHD_SIZE: Size = { width: 3840, height: 2160 };
+const UHD_SIZE = RESOLUTION_SIZES['4k'];
 
 function countPixels(size: Size): number {
   return size.width * size.height;

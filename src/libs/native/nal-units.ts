@@ -1,3 +1,4 @@
+import { createDataView } from '@/src/libs/bytes/bytes';
 import type { ParameterSets } from '@/src/types/stream-codec.type';
 
 const PREFIX_BYTE_COUNT = 4;
@@ -32,7 +33,7 @@ export function splitAtStartCodes(data: Uint8Array): Uint8Array[] {
 
 /** Splits AVCC data. A truncated last unit is left out. */
 export function splitAtLengths(data: Uint8Array): Uint8Array[] {
-  const view = new DataView(data.buffer, data.byteOffset, data.length);
+  const view = createDataView(data);
   const units: Uint8Array[] = [];
   let offset = 0;
   while (offset + PREFIX_BYTE_COUNT <= data.length) {

@@ -1,16 +1,9 @@
+import { getDataLength } from '@/src/libs/midi/midi-parser';
+
 const SYSTEM_MESSAGE_TYPE = 1;
 const CHANNEL_VOICE_MESSAGE_TYPE = 2;
 /** The size of a Universal MIDI Packet in 32-bit words, indexed by message type. */
 const WORD_COUNTS = [1, 1, 1, 2, 2, 4, 1, 1, 2, 2, 2, 3, 3, 4, 4, 4];
-
-function countMessageBytes(status: number): number {
-  if (status >= 0xf4) {
-    return 1;
-  }
-  const hasOneDataByte =
-    (status >= 0xc0 && status <= 0xdf) || status === 0xf1 || status === 0xf3;
-  return hasOneDataByte ? 2 : 3;
-}
 
 /** Converts little-endian packets to MIDI 1.0 bytes. SysEx and utility packets are left out. */
 export function convertUniversalPackets(data: ArrayBuffer): Uint8Array {
@@ -26,7 +19,7 @@ export function convertUniversalPackets(data: ArrayBuffer): Uint8Array {
     ) {
       const status = (word >>> 16) & 0xff;
       const message = [status, (word >>> 8) & 0x7f, word & 0x7f];
-      bytes.push(...message.slice(0, countMessageBytes(status)));
+      bytes.push(...message.slice(0, 1 + getDataLength(status)));
     }
     offset += WORD_COUNTS[messageType] * 4;
   }

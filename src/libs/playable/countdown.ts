@@ -1,3 +1,4 @@
+import { formatClockTime } from '@/src/libs/text/format-duration';
 import type { PlaybackState } from '@/src/types/frame.type';
 import type { PlayableConfigs } from '@/src/types/playable.type';
 
@@ -50,14 +51,7 @@ export function formatCountdown(
   durationSec: number,
 ): string {
   'worklet';
-  if (durationSec < 60) {
-    return String(remainingSec);
-  }
-  const minutes = Math.floor(remainingSec / 60);
-  const secondsText = String(remainingSec % 60).padStart(2, '0');
-  if (durationSec < 3600) {
-    return `${minutes}:${secondsText}`;
-  }
-  const minutesText = String(minutes % 60).padStart(2, '0');
-  return `${Math.floor(minutes / 60)}:${minutesText}:${secondsText}`;
+  return durationSec < 60
+    ? String(remainingSec)
+    : formatClockTime(remainingSec, durationSec >= 3600);
 }

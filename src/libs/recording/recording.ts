@@ -1,5 +1,8 @@
 import { createId } from '@/src/libs/identifier/create-id';
-import { RESOLUTION_SIZES } from '@/src/libs/output-format/output-format';
+import {
+  buildEncoderFormat,
+  RESOLUTION_SIZES,
+} from '@/src/libs/output-format/output-format';
 import type { Asset } from '@/src/types/asset.type';
 import type { EncoderFormat } from '@/src/types/output.type';
 import type {
@@ -17,18 +20,9 @@ const BITS_PER_SECOND: Record<Resolution, number> = {
   '1080p': 16_000_000,
   '4k': 45_000_000,
 };
-const HIGH_FRAME_RATE_FACTOR = 1.5;
 
-export function buildEncoderFormat({
-  resolution,
-  fps,
-}: OutputFormat): EncoderFormat {
-  return {
-    size: RESOLUTION_SIZES[resolution],
-    fps,
-    bitsPerSecond:
-      BITS_PER_SECOND[resolution] * (fps === 60 ? HIGH_FRAME_RATE_FACTOR : 1),
-  };
+export function selectRecordingFormat(format: OutputFormat): EncoderFormat {
+  return buildEncoderFormat(format, BITS_PER_SECOND[format.resolution]);
 }
 
 export function createUnfinishedRecording(

@@ -1,5 +1,5 @@
 import { MAX_NAME_BYTES, truncateText } from '@/src/libs/bytes/bytes';
-import { sanitizeName } from '@/src/libs/stream/peer-identity';
+import { sanitizeName } from '@/src/libs/text/sanitize-name';
 import type { MidiPeer } from '@/src/types/midi.type';
 
 /** Also the peer's device id in `Midi`. */

@@ -1,10 +1,11 @@
+import { sanitizeName } from '@/src/libs/text/sanitize-name';
 import type {
   DiscoveredService,
   PublishedService,
 } from '@/src/types/discovery.type';
 import type { Peer, SenderIdentity, ViewerKind } from '@/src/types/stream.type';
 import type { TcpEndpoint } from '@/src/types/tcp.type';
-import { isValidPeerId, sanitizeName } from './peer-identity';
+import { isValidPeerId } from './peer-identity';
 import { formatEndpoint, parseSenderAddress } from './sender-address';
 import { STREAM_SERVICE_TYPE } from './stream-protocol';
 

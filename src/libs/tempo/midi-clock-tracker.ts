@@ -1,5 +1,6 @@
 import { clamp } from '@/src/libs/math/clamp';
-import type { MidiClockMessage, TempoEstimate } from '@/src/types/tempo.type';
+import type { ClockEvent } from '@/src/types/midi.type';
+import type { TempoEstimate } from '@/src/types/tempo.type';
 import { fitPulseTimes } from './pulse-grid';
 
 const TICKS_PER_BEAT = 24;
@@ -9,7 +10,7 @@ const TICK_TIMEOUT_MS = 250;
 /** The jitter, in beats, at which the confidence reaches 0. */
 const MAX_JITTER_BEATS = 0.1;
 
-export interface MidiClockEvent {
+export interface MidiClockResult {
   /** Present once per beat. */
   estimate?: TempoEstimate;
   /** True for the first tick after Start, which is the first beat of a bar. */
@@ -17,7 +18,7 @@ export interface MidiClockEvent {
 }
 
 export interface MidiClockTracker {
-  processMessage(message: MidiClockMessage, timeMs: number): MidiClockEvent;
+  processMessage(message: ClockEvent, timeMs: number): MidiClockResult;
 }
 
 export function createMidiClockTracker(): MidiClockTracker {
@@ -41,7 +42,7 @@ export function createMidiClockTracker(): MidiClockTracker {
     };
   }
 
-  function processTick(timeMs: number): MidiClockEvent {
+  function processTick(timeMs: number): MidiClockResult {
     const gapMs = timeMs - tickTimesMs[tickTimesMs.length - 1];
     if (gapMs > TICK_TIMEOUT_MS) {
       tickTimesMs = [];

@@ -2,10 +2,10 @@ import { createFakeClock } from '@/dev/fakes/core/fake-clock';
 import { createFakeMicrophone } from '@/dev/fakes/sensor/fake-microphone';
 import { SILENT_LEVELS } from '@/src/libs/audio/band-analyser';
 import { computePhaseError } from '@/src/libs/tempo/beat-clock';
-import { connectMicrophone } from './sensor.actions';
-import { selectBpmSource } from './tempo.actions';
-import { audioLevelStore } from './useSensorStore';
-import { useTempoStore } from './useTempoStore';
+import { connectMicrophone } from './microphone-connection';
+import { selectBpmSource } from '@/src/store/tempo.actions';
+import { audioLevelStore } from '@/src/store/useSensorStore';
+import { useTempoStore } from '@/src/store/useTempoStore';
 
 const BPM = 137;
 const BEAT_MS = 60_000 / BPM;

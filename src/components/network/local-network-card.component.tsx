@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusCard } from '@/src/components/ui/status-card.component';
+import { useOpenSettingsAction } from '@/src/hooks/useOpenSettingsAction';
 import { useServices } from '@/src/hooks/useServices';
 import { watchLocalNetworkAccess } from '@/src/libs/udp/local-network-access';
 import type { LocalNetworkAccess } from '@/src/types/discovery.type';
@@ -11,8 +12,9 @@ interface LocalNetworkCardProps {
 
 /** Visible only while access is denied. Mounting it shows the system's prompt on first use. */
 export function LocalNetworkCard({ className }: LocalNetworkCardProps) {
-  const { t } = useTranslation(['midi', 'common']);
+  const { t } = useTranslation('midi');
   const services = useServices();
+  const openSettingsAction = useOpenSettingsAction();
   const [access, setAccess] = useState<LocalNetworkAccess>('unknown');
 
   useEffect(() => watchLocalNetworkAccess(services, setAccess), [services]);
@@ -25,10 +27,7 @@ export function LocalNetworkCard({ className }: LocalNetworkCardProps) {
       icon="lan-disconnect"
       title={t('localNetwork.title')}
       hint={t('localNetwork.hint')}
-      action={{
-        label: t('common:openSettings'),
-        onPress: services.permissions.openSystemSettings,
-      }}
+      action={openSettingsAction}
       className={className}
     />
   );

@@ -4,9 +4,9 @@ import { createMicrophoneTempo } from '@/src/libs/tempo/microphone-tempo';
 import type { Unsubscribe } from '@/src/types/common.type';
 import type { Clock } from '@/src/types/platform.type';
 import type { Microphone, SampleListener } from '@/src/types/sensor.type';
-import { reportTempoEstimate } from './tempo.actions';
-import { audioLevelStore, useSensorStore } from './useSensorStore';
-import { useTempoStore } from './useTempoStore';
+import { reportTempoEstimate } from '@/src/store/tempo.actions';
+import { audioLevelStore, useSensorStore } from '@/src/store/useSensorStore';
+import { useTempoStore } from '@/src/store/useTempoStore';
 
 /** Publishes the audio levels, and the tempo while the microphone is its source. */
 export function connectMicrophone(
