@@ -12,6 +12,7 @@ import { useMasterStore } from '@/src/store/useMasterStore';
 import { useSensorStore } from '@/src/store/useSensorStore';
 import { useTempoStore } from '@/src/store/useTempoStore';
 import type { Layer } from '@/src/types/channel.type';
+import { useDmxActivity } from './useDmxActivity';
 
 function selectLayers({ channels, cues }: ChannelState): Layer[] {
   return [...channels, ...Object.values(cues)].map(({ layer }) => layer);
@@ -27,7 +28,8 @@ function useIsSourceAssigned(source: 'audio' | 'motion'): boolean {
   const isOnFixture = useDmxStore(state =>
     hasModulationSource(Object.values(selectFixtureSliders(state)), source),
   );
-  return isOnLayer || isOnMaster || isOnFixture;
+  const { isSampling } = useDmxActivity();
+  return isOnLayer || isOnMaster || (isOnFixture && isSampling);
 }
 
 /** Which sensors something in the app reads at this moment. */

@@ -12,7 +12,7 @@ import type { Dmx, DmxSample, UniverseData } from '@/src/types/dmx.type';
 import type { Fixture } from '@/src/types/fixture.type';
 import type { Services } from '@/src/types/services.type';
 
-export const COLOR_PREVIEW_INTERVAL_MS = 100;
+const COLOR_PREVIEW_INTERVAL_MS = 100;
 
 export type DmxConnectionServices = Pick<
   Services,

@@ -1,27 +1,20 @@
 import { useEffect, useRef, type PropsWithChildren } from 'react';
 import { createDmxSamplerSink } from '@/src/engine/sinks/dmx-sampler.sink';
+import { useDmxActivity } from '@/src/hooks/useDmxActivity';
 import { useEngine } from '@/src/hooks/useEngine';
 import { useServices } from '@/src/hooks/useServices';
-import { setPremium, useBillingStore } from '@/src/store/useBillingStore';
-import { useDmxStatusStore } from '@/src/store/useDmxStatusStore';
-import {
-  selectFixtureSliders,
-  selectIsRigActive,
-  useDmxStore,
-} from '@/src/store/useDmxStore';
+import { setPremium } from '@/src/store/useBillingStore';
+import { selectFixtureSliders, useDmxStore } from '@/src/store/useDmxStore';
 import { connectDmx, type DmxConnection } from './dmx-connection';
 
 export function DmxProvider({ children }: PropsWithChildren) {
   const services = useServices();
   const engine = useEngine();
   const connection = useRef<DmxConnection>(null);
-  const premium = useBillingStore(state => state.premium);
-  const isPageVisible = useDmxStatusStore(state => state.isPageVisible);
-  const isRigActive = useDmxStore(selectIsRigActive);
+  const { isSampling } = useDmxActivity();
   const readsPixels = useDmxStore(({ fixtures }) =>
     fixtures.some(({ colorSource }) => colorSource === 'output'),
   );
-  const isSampling = premium && (isRigActive || isPageVisible);
 
   useEffect(() => services.billing.onPremiumChange(setPremium), [services]);
 

@@ -12,7 +12,7 @@ import type { Midi, MidiPeer } from '@/src/types/midi.type';
 import type { Services } from '@/src/types/services.type';
 
 /** A peer that keeps reconnecting must not cover the performer's controls with notices. */
-export const PEER_NOTICE_INTERVAL_MS = 60_000;
+const PEER_NOTICE_INTERVAL_MS = 60_000;
 
 export type NetworkMidiServices = Pick<
   Services,

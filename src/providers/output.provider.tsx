@@ -2,10 +2,8 @@ import { useEffect, useMemo, type PropsWithChildren } from 'react';
 import { useEngine } from '@/src/hooks/useEngine';
 import { RecorderContext } from '@/src/hooks/useRecorder';
 import { useServices } from '@/src/hooks/useServices';
-import {
-  useKeepAwakeDuringShow,
-  useThrottling,
-} from '@/src/hooks/useShowSafety';
+import { useKeepAwakeDuringShow } from '@/src/hooks/useKeepAwakeDuringShow';
+import { useThrottling } from '@/src/hooks/useThrottling';
 import { useWarpSink } from '@/src/hooks/useWarpSink';
 import { createRecorder } from '@/src/store/recorder.actions';
 import { updateEffectiveResolution } from '@/src/store/settings.actions';

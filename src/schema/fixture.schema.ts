@@ -20,7 +20,7 @@ import {
 } from '@/src/types/fixture.type';
 import { sliderSchema } from './slider.schema';
 
-export const MAX_FIXTURE_NAME_LENGTH = 40;
+const MAX_FIXTURE_NAME_LENGTH = 40;
 
 function createIntegerSchema(min: number, max: number) {
   const error = () => t('dmx:errors.integerRange', { min, max });

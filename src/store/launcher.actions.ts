@@ -24,7 +24,7 @@ import { recordItemLoad, useLauncherStore } from './useLauncherStore';
 import { showNotice } from './useNoticeStore';
 import { useTempoStore } from './useTempoStore';
 
-const MAX_ITEM_COUNT = 1000;
+export const MAX_ITEM_COUNT = 1000;
 /** Android cannot read a stored value of about 2 MB or more. */
 const MAX_LAUNCHER_LENGTH = 1_500_000;
 

@@ -13,10 +13,7 @@ export function reportSwitch(channelId: string, trigger: SwitchTrigger): void {
 }
 
 /** Replaces the source at once and cancels a waiting cue, so the last tap wins. */
-export function replaceSource(
-  channelId: string,
-  source: ChannelSource,
-): boolean {
+function replaceSource(channelId: string, source: ChannelSource): boolean {
   return editChannel(channelId, (channel, draft) => {
     pushUndoEntry(draft, {
       kind: 'replaceSource',

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import { FAKE_NODE_ADDRESS } from '@/dev/fakes/dmx/fake-artnet-node';
 import type { Fixture } from '@/src/types/fixture.type';
-import { expect, launchApp, test } from '../support/app';
+import { advanceTime, expect, launchApp, test } from '../support/app';
 import { createTestFixture } from '../support/dmx';
 import { sendMidi } from '../support/midi';
-import { openSettingsPage } from '../support/navigation';
+import { goBack, openSettingsPage } from '../support/navigation';
 import { createColorAsset, createShow } from '../support/show';
 
 function launchWithRig(
@@ -75,4 +75,31 @@ test('the form refuses a fixture past address 512, and keeps its text when closi
   await page.getByRole('button', { name: 'Cancel' }).tap();
 
   await expect(page.getByLabel('Start address')).toHaveValue('500');
+});
+
+test('a rig holds the screen and the microphone only while its output is on', async ({
+  page,
+}) => {
+  const fixture = createTestFixture();
+  fixture.sliders.intensity.modulation = {
+    source: 'audio',
+    audioBand: 'low',
+    gain: 1,
+  };
+  const pollDevice = () =>
+    expect.poll(() =>
+      page.evaluate(() => ({
+        isKeptAwake: window.preview.output.isKeptAwake(),
+        captureCount: window.preview.sensor.microphone.getCaptureCount(),
+      })),
+    );
+  await launchWithRig(page, [fixture], [FAKE_NODE_ADDRESS]);
+  await advanceTime(page, 0);
+  await pollDevice().toEqual({ isKeptAwake: true, captureCount: 1 });
+
+  await openSettingsPage(page, 'DMX lighting');
+  await page.getByRole('switch').first().tap();
+  await goBack(page);
+
+  await pollDevice().toEqual({ isKeptAwake: false, captureCount: 0 });
 });

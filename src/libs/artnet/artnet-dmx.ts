@@ -10,7 +10,7 @@ import { createNodeDirectory } from './node-directory';
 import { createUniverseSender } from './universe-sender';
 
 export const POLL_INTERVAL_MS = 3000;
-export const STATUS_INTERVAL_MS = 500;
+const STATUS_INTERVAL_MS = 500;
 /** react-native-udp cannot read the netmask that a directed broadcast needs. */
 const BROADCAST_ADDRESS = '255.255.255.255';
 

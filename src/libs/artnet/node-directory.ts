@@ -3,7 +3,7 @@ import type { ArtPollReply } from './artnet-packet';
 
 /** Three polls without an answer. */
 export const NODE_TIMEOUT_MS = 9000;
-export const MAX_REPLY_COUNT = 256;
+const MAX_REPLY_COUNT = 256;
 
 export interface NodeDirectory {
   addReply(address: string, reply: ArtPollReply, timeMs: number): void;

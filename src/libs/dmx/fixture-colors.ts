@@ -1,7 +1,7 @@
 import type { FixturePatch } from '@/src/types/fixture.type';
 import { LAYOUT_CHANNELS } from './fixture';
 
-export const MAX_PREVIEW_SEGMENT_COUNT = 16;
+const MAX_PREVIEW_SEGMENT_COUNT = 16;
 
 /** The CSS colors that `fixture` shows for its universe's `channels`, at evenly spaced segments. */
 export function readFixtureColors(

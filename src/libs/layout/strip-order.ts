@@ -3,7 +3,7 @@ import type { Point, Size } from '@/src/types/common.type';
 import { TILE_GAP } from './performance-layout';
 
 /** How far below the strip a lifted preview still reorders it. */
-const REORDER_REACH = 110;
+const MAX_REORDER_DISTANCE = 110;
 
 /**
  * The order of the strip while `draggedId` is at `position`, in the strip's
@@ -16,7 +16,7 @@ export function computeStripOrder(
   tileSize: Size,
 ): string[] {
   'worklet';
-  if (position.y > tileSize.height + REORDER_REACH) {
+  if (position.y > tileSize.height + MAX_REORDER_DISTANCE) {
     return channelIds;
   }
   const slotIndex = Math.floor(position.x / (tileSize.width + TILE_GAP));

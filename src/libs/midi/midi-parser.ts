@@ -1,8 +1,8 @@
 import type { ClockEvent, MidiMessage } from '@/src/types/midi.type';
 
 export const FIRST_STATUS = 0x80;
-export const NOTE_ON = 0x90;
-export const CONTROL_CHANGE = 0xb0;
+const NOTE_ON = 0x90;
+const CONTROL_CHANGE = 0xb0;
 export const SYSEX_START = 0xf0;
 export const SYSEX_END = 0xf7;
 export const FIRST_REAL_TIME_STATUS = 0xf8;

@@ -5,7 +5,7 @@ import type { LauncherSync, SyncRecords } from '@/src/types/launcher-sync.type';
 
 /** The limits of iCloud key-value storage. */
 export const MAX_KEY_COUNT = 1024;
-export const MAX_KEY_BYTES = 64;
+const MAX_KEY_BYTES = 64;
 export const MAX_TOTAL_BYTES = 1_000_000;
 
 /** The UTF-8 size: `encodeURIComponent` writes each byte as one character or one escape. */

@@ -10,7 +10,7 @@ function countPixels(size: Size): number {
 }
 
 /** Televisions list 4096×2160 above their panel's 3840×2160 and would rescale it, so UHD wins. */
-export function selectMode(modes: Size[]): Size {
+function selectMode(modes: Size[]): Size {
   return (
     modes.find(
       mode => mode.width === UHD_SIZE.width && mode.height === UHD_SIZE.height,

@@ -8,7 +8,7 @@ export type PlayerControls = Pick<
 
 /** A new loop range restarts the decoder, so a drag applies at most one per interval. */
 export const LOOP_RANGE_INTERVAL_MS = 400;
-export const MIN_LOOP_SEC = 0.1;
+const MIN_LOOP_SEC = 0.1;
 
 function computeLoopRange(playback: PlaybackState, durationSec: number) {
   'worklet';

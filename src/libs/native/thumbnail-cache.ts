@@ -9,7 +9,7 @@ export interface ThumbnailStorage {
 }
 
 /** A video thumbnail occupies a hardware decoder, which the mix needs too. */
-export const MAX_CONCURRENT_WRITES = 2;
+const MAX_CONCURRENT_WRITES = 2;
 
 /** Two independent 32-bit hashes, because a URI can be longer than a file name may be. */
 function hashText(text: string): string {

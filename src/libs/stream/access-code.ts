@@ -1,6 +1,6 @@
 import type { SecureRandom } from '@/src/types/stream.type';
 
-export const ACCESS_CODE_LENGTH = 8;
+const ACCESS_CODE_LENGTH = 8;
 export const ACCESS_CODE_PATTERN = /^\d{8}$/;
 
 export function generateAccessCode(random: SecureRandom): string {

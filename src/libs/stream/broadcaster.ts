@@ -18,7 +18,7 @@ import {
 
 const STATISTICS_INTERVAL_MS = 1000;
 /** Keyframes are large, so one slow viewer must not force them on all others. */
-export const MIN_KEYFRAME_REQUEST_INTERVAL_MS = 500;
+const MIN_KEYFRAME_REQUEST_INTERVAL_MS = 500;
 
 export interface Encoder {
   requestKeyframe(): void;

@@ -9,7 +9,7 @@ import { MAX_TAG_BYTES } from './stream-protocol';
 
 /** Limits on what may wait for the decoder to start. */
 const MAX_WAITING_BYTES = 2 * MAX_TAG_BYTES;
-export const MAX_WAITING_FRAME_COUNT = 120;
+const MAX_WAITING_FRAME_COUNT = 120;
 
 export interface DecoderSessionListener {
   onStart(createFrameSource: CreateFrameSource): void;

@@ -6,7 +6,7 @@ import type { EncoderFormat } from '@/src/types/output.type';
 import type { Clock } from '@/src/types/platform.type';
 import { attachToMix } from './mix-attachment';
 
-export const NDI_SOURCE_NAME = 'Beamdeck';
+const NDI_SOURCE_NAME = 'Beamdeck';
 export const RECEIVER_POLL_INTERVAL_MS = 250;
 
 export interface NdiOutputOptions {

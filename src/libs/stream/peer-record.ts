@@ -9,7 +9,7 @@ import { isValidPeerId } from './peer-identity';
 import { formatEndpoint, parseSenderAddress } from './sender-address';
 import { STREAM_SERVICE_TYPE } from './stream-protocol';
 
-export const MAX_PEER_COUNT = 32;
+const MAX_PEER_COUNT = 32;
 
 export function buildPeerRecord(
   { peerId, name }: SenderIdentity,

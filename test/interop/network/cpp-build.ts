@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
 export const MODULE_DIRECTORY = resolve('modules/beamdeck-native');
-export const CORE_DIRECTORY = join(MODULE_DIRECTORY, 'cpp/core');
+const CORE_DIRECTORY = join(MODULE_DIRECTORY, 'cpp/core');
 export const COMPILER_FLAGS = ['-std=c++20', '-Wall', '-Wextra', '-Werror'];
 
 /** Compiles programs of ./cpp into a temporary directory. */

@@ -47,7 +47,7 @@ export function encodeClip(source: string): Buffer {
 }
 
 /** Stands in for the hardware encoder by looping the frames of `clip`. */
-export function replayClip(
+function replayClip(
   clip: Uint8Array,
   listener: StreamEncoderListener,
 ): Encoder {

@@ -9,16 +9,10 @@ import {
   useRecordingStore,
 } from '@/src/store/useRecordingStore';
 import {
-  reportFrameRate,
-  reportThermalState,
-  selectThrottleLevel,
-  useShowHealthStore,
-} from '@/src/store/useShowHealthStore';
-import {
   selectIsSlideshowRunning,
   useSlideshowStore,
 } from '@/src/store/useSlideshowStore';
-import { useEngine } from './useEngine';
+import { useDmxActivity } from './useDmxActivity';
 import { useServices } from './useServices';
 
 /** Keeps the screen awake while an audience or a file depends on the mix. */
@@ -28,8 +22,13 @@ export function useKeepAwakeDuringShow(): void {
   const isRecording = useRecordingStore(selectIsRecorderBusy);
   const isStreaming = useNetworkStore(selectIsStreaming);
   const isSlideshowRunning = useSlideshowStore(selectIsSlideshowRunning);
+  const { isSending: isSendingDmx } = useDmxActivity();
   const isShowActive =
-    hasDisplay || isRecording || isStreaming || isSlideshowRunning;
+    hasDisplay ||
+    isRecording ||
+    isStreaming ||
+    isSlideshowRunning ||
+    isSendingDmx;
 
   useEffect(() => {
     if (isShowActive) {
@@ -37,29 +36,4 @@ export function useKeepAwakeDuringShow(): void {
       return () => keepAwake.setKeepAwake(false);
     }
   }, [isShowActive, keepAwake]);
-}
-
-/** Slows the thumbnails, then the preview, under heat or load. */
-export function useThrottling(): void {
-  const { thermalMonitor } = useServices();
-  const engine = useEngine();
-  const throttleLevel = useShowHealthStore(selectThrottleLevel);
-
-  useEffect(() => {
-    reportThermalState(thermalMonitor.getThermalState());
-    return thermalMonitor.onThermalStateChange(reportThermalState);
-  }, [thermalMonitor]);
-
-  useEffect(
-    () =>
-      engine.addListener('frameRate', ({ measuredFps }) =>
-        reportFrameRate(measuredFps),
-      ),
-    [engine],
-  );
-
-  useEffect(
-    () => engine.setThrottleLevel(throttleLevel),
-    [engine, throttleLevel],
-  );
 }
