@@ -9,7 +9,7 @@ const NOTICE_TONES = {
   failed: 'warning',
 } as const;
 
-/** `startRestore` reports its result in a notice. */
+/** `startRestore` reports its result in a notice, unless the user cancels. */
 export function useRestorePurchases() {
   const { t } = useTranslation('billing');
   const { billing } = useServices();
@@ -17,6 +17,9 @@ export function useRestorePurchases() {
 
   async function startRestore(): Promise<void> {
     const result = await restorePurchases(billing);
+    if (result === 'cancelled') {
+      return;
+    }
     showNotice({ tone: NOTICE_TONES[result], message: t(`restore.${result}`) });
   }
 

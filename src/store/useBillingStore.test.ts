@@ -117,6 +117,15 @@ describe('restoring', () => {
     expect(useBillingStore.getState().premium).toBe(false);
   });
 
+  it('keeps premium when the sign-in is cancelled', async () => {
+    const billing = createBilling(false);
+    jest.spyOn(billing, 'restorePurchases').mockResolvedValue('cancelled');
+    setPremium(true);
+
+    expect(await restorePurchases(billing)).toBe('cancelled');
+    expect(useBillingStore.getState().premium).toBe(true);
+  });
+
   it('keeps premium while offline', async () => {
     const billing = createBilling(false);
     billing.setOnline(false);

@@ -9,7 +9,7 @@ import {
   type PurchaseResult,
 } from '@/src/types/billing.type';
 
-export type RestoreResult = 'restored' | 'notFound' | 'failed';
+export type RestoreResult = 'restored' | 'notFound' | 'cancelled' | 'failed';
 
 interface BillingState {
   /** The store's last known entitlement. Only an answer from the store changes it. */
@@ -84,9 +84,12 @@ export async function restorePurchases(
 ): Promise<RestoreResult> {
   useBillingStore.setState({ isRestoring: true });
   try {
-    const premium = await billing.restorePurchases();
-    setPremium(premium);
-    return premium ? 'restored' : 'notFound';
+    const result = await billing.restorePurchases();
+    if (result === 'cancelled') {
+      return 'cancelled';
+    }
+    setPremium(result);
+    return result ? 'restored' : 'notFound';
   } catch {
     return 'failed';
   } finally {

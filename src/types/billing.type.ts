@@ -23,8 +23,11 @@ export interface Billing {
   getProducts(): Promise<Product[]>;
   /** `success` means verified, and finished, acknowledged or consumed. */
   buyProduct(id: ProductId): Promise<PurchaseResult>;
-  /** Resolves with the premium entitlement. It may prompt for sign-in, and rejects when the store is unreachable. */
-  restorePurchases(): Promise<boolean>;
+  /**
+   * Resolves with the premium entitlement, or with `cancelled` if the user dismisses
+   * the sign-in prompt. It rejects when the store is unreachable.
+   */
+  restorePurchases(): Promise<boolean | 'cancelled'>;
   /**
    * Reports the entitlement at subscription and after each purchase or refund that
    * happens outside `buyProduct`. A query that fails reports nothing.

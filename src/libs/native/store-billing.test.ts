@@ -26,7 +26,7 @@ function createHarness(
     startCheckout: jest.fn(async () => checkout),
     listPurchases: jest.fn(async () => purchases),
     settlePurchase: jest.fn(async () => {}),
-    syncPurchases: jest.fn(async () => {}),
+    syncPurchases: jest.fn(async () => true),
     observePurchases: jest.fn(),
   };
   return { store, billing: createStoreBilling(store), listener: jest.fn() };
@@ -90,6 +90,21 @@ it('settles no pending or unverified purchase', async () => {
   await billing.restorePurchases();
 
   expect(store.settlePurchase).not.toHaveBeenCalled();
+});
+
+it('reports a restore whose sign-in was dismissed as cancelled', async () => {
+  const { billing, store } = createHarness([]);
+  store.syncPurchases.mockResolvedValue(false);
+
+  expect(await billing.restorePurchases()).toBe('cancelled');
+});
+
+it('rejects a restore that the store reports as cancelled while offline', async () => {
+  const { billing, store } = createHarness([]);
+  store.syncPurchases.mockResolvedValue(false);
+  store.getProducts.mockRejectedValue(new Error('NETWORK_ERROR'));
+
+  await expect(billing.restorePurchases()).rejects.toThrow('NETWORK_ERROR');
 });
 
 it('revokes premium after a refund', async () => {

@@ -95,15 +95,22 @@ export function createStoreBilling(
     return matches.some(({ isPending }) => isPending) ? 'pending' : 'failed';
   }
 
+  async function restorePurchases(): Promise<boolean | 'cancelled'> {
+    const isSynced = await store.syncPurchases();
+    if (isSynced) {
+      return queryPremium();
+    }
+    // StoreKit also reports a cancellation when offline. In that case, this rejects.
+    await getProducts();
+    return 'cancelled';
+  }
+
   store.observePurchases(refreshPremium);
 
   return {
     getProducts,
     buyProduct: id => runCheckout(id).catch(() => 'failed'),
-    restorePurchases: async () => {
-      await store.syncPurchases();
-      return queryPremium();
-    },
+    restorePurchases,
     onPremiumChange: listener => {
       const unsubscribe = premiumChange.addListener(listener);
       refreshPremium();
