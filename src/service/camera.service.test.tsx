@@ -157,6 +157,15 @@ it('disposes the waiting frame when the camera stops', async () => {
   expect(mockEvents).toEqual(['dispose frame first']);
 });
 
+it('disposes a frame that arrives after the camera stops', async () => {
+  const camera = await mountCamera();
+  await camera.unmount();
+
+  await camera.deliverFrame('late');
+
+  expect(mockEvents).toEqual(['dispose frame late']);
+});
+
 it('reports an interruption by another app, but not one by the background', async () => {
   const { cameraProps, onAvailabilityChange } = await mountCamera();
 

@@ -86,6 +86,8 @@ function wrapFrame({ frame, position }: PendingFrame): CameraCapture {
 
 export function createCamera(): Camera {
   const slot: FrameSlot = createSynchronizable<PendingFrame | null>(null);
+  // A session stops asynchronously, so frames still arrive after the request.
+  const isAcceptingFrames = createSynchronizable(false);
 
   function CameraHost({
     position,
@@ -95,7 +97,11 @@ export function createCamera(): Camera {
     const onFrame = useCallback(
       (frame: Frame) => {
         'worklet';
-        exchangeFrame(slot, { frame, position })?.frame.dispose();
+        if (isAcceptingFrames.getBlocking()) {
+          exchangeFrame(slot, { frame, position })?.frame.dispose();
+        } else {
+          frame.dispose();
+        }
       },
       [position],
     );
@@ -126,11 +132,14 @@ export function createCamera(): Camera {
       onError: () => onAvailabilityChange(false),
     });
 
-    // A frame that is never disposed stalls the next session on Android.
-    useEffect(
-      () => () => exchangeFrame(slot, null)?.frame.dispose(),
-      [isActive, position],
-    );
+    // A frame left in `slot` would be the first picture of the next session.
+    useEffect(() => {
+      isAcceptingFrames.setBlocking(isActive);
+      return () => {
+        isAcceptingFrames.setBlocking(false);
+        exchangeFrame(slot, null)?.frame.dispose();
+      };
+    }, [isActive, position]);
 
     return null;
   }
