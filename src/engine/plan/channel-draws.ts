@@ -17,7 +17,7 @@ export interface DrawContext {
   aspect: number;
 }
 
-export function hasLayerFeedback(layer: LayerPlan): boolean {
+function hasLayerFeedback(layer: LayerPlan): boolean {
   'worklet';
   return layer.effects.some(effect => hasFeedback(effect.definition));
 }

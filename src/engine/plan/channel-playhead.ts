@@ -1,3 +1,4 @@
+import { combineLayers } from '@/src/libs/channel/layer';
 import type { FrameTime } from '@/src/libs/modulation/modulation';
 import type { Channel, Cue, Layer } from '@/src/types/channel.type';
 import { hasFrameSource } from './evaluate-layer';
@@ -30,19 +31,6 @@ function canStartCue(context: PlayheadContext, { start, layer }: Cue): boolean {
       ? context.time.timeMs >= start.timeMs
       : context.time.beatPosition >= start.beat;
   return isDue && isLoaded(context, layer);
-}
-
-/** `layer` with the source of `previousLayer`, so its look follows edits while its own source loads. */
-function keepPreviousSource(layer: Layer, previousLayer: Layer): Layer {
-  'worklet';
-  const { loadId, source, sliders } = previousLayer;
-  const { inPoint, outPoint } = sliders;
-  return {
-    ...layer,
-    loadId,
-    source,
-    sliders: { ...layer.sliders, inPoint, outPoint },
-  };
 }
 
 export function getTransitionProgress(
@@ -83,8 +71,9 @@ export function advancePlayhead(
     previous !== undefined &&
     previous.shown.layer.loadId !== sceneLayer.loadId &&
     !isLoaded(context, sceneLayer);
+  // The look follows edits while the previous source fills in.
   const layer = isAwaitingSource
-    ? keepPreviousSource(sceneLayer, previous.shown.layer)
+    ? combineLayers(sceneLayer, previous.shown.layer)
     : sceneLayer;
 
   // An undo during a transition makes the outgoing layer the shown one again.

@@ -1,3 +1,4 @@
+import { getAssetUri } from '@/src/libs/library/asset-uri';
 import type { Asset } from '@/src/types/asset.type';
 import type { Size, Unsubscribe } from '@/src/types/common.type';
 import {
@@ -38,8 +39,7 @@ function loadAsset(
   asset: Asset,
   host: SourceHost,
 ): Unsubscribe {
-  const uri =
-    asset.origin === 'files' ? files.getUri(asset.sourceRef) : asset.sourceRef;
+  const uri = getAssetUri(asset, files);
   let isClosed = false;
   let player: VideoPlayer | null = null;
 

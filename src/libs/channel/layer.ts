@@ -44,6 +44,7 @@ export function replaceLayerSource(layer: Layer, source: ChannelSource): Layer {
 
 /** The look and effects of `lookLayer`, with the source and the in and out points of `sourceLayer`. */
 export function combineLayers(lookLayer: Layer, sourceLayer: Layer): Layer {
+  'worklet';
   const { inPoint, outPoint } = sourceLayer.sliders;
   return {
     ...lookLayer,
