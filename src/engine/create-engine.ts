@@ -23,7 +23,7 @@ import {
 } from './sources/source-manager';
 
 export interface EngineServices {
-  appLifecycle: AppLifecycle;
+  appLifecycle: Pick<AppLifecycle, 'onForegroundChange'>;
   clock: Pick<Clock, 'getTimeMs'>;
   files: Pick<FileStorage, 'getUri'>;
   frameScheduler: FrameScheduler;

@@ -30,10 +30,12 @@ export function TempoProvider({ children }: PropsWithChildren) {
     ({ bpmSource }) => bpmSource === 'mic' || bpmSource === 'midiClock',
   );
 
-  useEffect(
-    () => (isAudioOn ? connectMicrophone(microphone, clock) : undefined),
-    [clock, isAudioOn, microphone],
-  );
+  useEffect(() => {
+    if (isAudioOn) {
+      return connectMicrophone(microphone, clock);
+    }
+    engine.setInputs({ audio: null });
+  }, [clock, engine, isAudioOn, microphone]);
 
   useEffect(
     () => audioLevelStore.subscribe(audio => engine.setInputs({ audio })),

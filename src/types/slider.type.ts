@@ -64,7 +64,8 @@ export interface SliderSpec {
 
 /** The latest device values. Each is normalized to 0..1. */
 export interface ModulationInputs {
-  audio: Record<AudioBand, number>;
+  /** Null while the microphone is off or has sent nothing. */
+  audio: Record<AudioBand, number> | null;
   /** Null until the sensor has sent a sample. */
   motion: Record<MotionAxis, number> | null;
   /** Keyed by `buildControlKey(midiChannel, cc)`. */

@@ -1,3 +1,4 @@
+import { SILENT_LEVELS } from '@/src/libs/audio/band-analyser';
 import { clamp } from '@/src/libs/math/clamp';
 import { wrap } from '@/src/libs/math/wrap';
 import {
@@ -57,7 +58,7 @@ function listUniforms(
     }
   }
   if (stage.inputs?.includes('audio')) {
-    const { low, mid, high, level } = modulator.inputs.audio;
+    const { low, mid, high, level } = modulator.inputs.audio ?? SILENT_LEVELS;
     uniforms.push(low, mid, high, level);
   }
   if (stage.inputs?.includes('beat')) {

@@ -73,7 +73,7 @@ function createTileModulator({ time, inputs }: PreviewContext): Modulator {
   'worklet';
   const pulse = (1 - wrap(time.beatPosition, 1)) ** 2;
   const audio =
-    inputs.audio.level < SILENCE_LEVEL
+    (inputs.audio?.level ?? 0) < SILENCE_LEVEL
       ? { low: pulse, mid: pulse, high: pulse, level: pulse }
       : inputs.audio;
   return createModulator(time, { ...inputs, audio }, {});

@@ -87,6 +87,7 @@ describe('an LFO', () => {
 
 describe('a device input', () => {
   const midi: Modulation = { source: 'midi', midiChannel: 2, cc: 20 };
+  const audio: Modulation = { source: 'audio', audioBand: 'low', gain: 1 };
   const motion: Modulation = { source: 'motion', motionAxis: 'roll' };
 
   it('maps a MIDI control linearly into the range', () => {
@@ -107,7 +108,7 @@ describe('a device input', () => {
     expect(evaluate(motion, { inputs }).value).toBe(18);
   });
 
-  it.each([midi, motion])(
+  it.each([midi, motion, audio])(
     "leaves the slider's value until $source has sent something",
     modulation => {
       expect(evaluate(modulation).value).toBe(7);
@@ -119,8 +120,7 @@ describe('a device input', () => {
     [8, 20],
   ])('scales an audio band by gain %d within the range', (gain, expected) => {
     const inputs = { audio: { low: 0.3, mid: 0, high: 0, level: 0 } };
-    const audio: Modulation = { source: 'audio', audioBand: 'low', gain };
 
-    expect(evaluate(audio, { inputs }).value).toBe(expected);
+    expect(evaluate({ ...audio, gain }, { inputs }).value).toBe(expected);
   });
 });

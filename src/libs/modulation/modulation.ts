@@ -9,7 +9,7 @@ import type {
 import { evaluateWave } from './wave';
 
 export const INITIAL_MODULATION_INPUTS: ModulationInputs = {
-  audio: { low: 0, mid: 0, high: 0, level: 0 },
+  audio: null,
   motion: null,
   midi: {},
 };
@@ -90,7 +90,9 @@ function evaluateModulation(
         buildControlKey(modulation.midiChannel, modulation.cc)
       ];
     case 'audio':
-      return clamp(inputs.audio[modulation.audioBand] * modulation.gain, 0, 1);
+      return inputs.audio
+        ? clamp(inputs.audio[modulation.audioBand] * modulation.gain, 0, 1)
+        : undefined;
     case 'motion':
       return inputs.motion?.[modulation.motionAxis];
   }
