@@ -22,7 +22,7 @@ function LauncherTabButton({ isActive, onPress }: LauncherTabButtonProps) {
   const isDragging = useChannelDragStore(
     state => state.draggedChannelId !== null,
   );
-  const isHovered = useChannelDragStore(state => state.isOverLauncherTab);
+  const isHovered = useChannelDragStore(state => state.isOverLauncher);
 
   useEffect(() => {
     if (isDragging) {

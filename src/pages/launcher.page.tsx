@@ -10,11 +10,13 @@ import { SlideshowBar } from '@/src/components/slideshow/slideshow-bar.component
 import { EmptyState } from '@/src/components/ui/empty-state.component';
 import { Page } from '@/src/components/ui/page.component';
 import { useLauncherItems } from '@/src/hooks/useLauncherItems';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 
 export function LauncherPage() {
   const { t } = useTranslation(['launcher', 'slideshow']);
   const navigation = useNavigation();
   const items = useLauncherItems();
+  const { isLandscape } = useScreenLayout();
   const [optionsItemId, setOptionsItemId] = useState<string>();
   const optionsIndex = items.findIndex(item => item.id === optionsItemId);
 
@@ -30,11 +32,20 @@ export function LauncherPage() {
         onPress: () => navigation.navigate('Slideshow'),
       }}
     >
-      <View className="flex-row items-center justify-between gap-3 px-3">
-        <SyncStatus />
-        <Text className="text-[13px] font-semibold text-secondary">
-          {t('itemCount', { count: items.length })}
-        </Text>
+      <View className={isLandscape ? 'flex-row items-center gap-4' : ''}>
+        <View
+          className={`flex-row items-center gap-3 px-3 ${isLandscape ? 'flex-1' : 'justify-between'}`}
+        >
+          <SyncStatus />
+          <Text className="text-[13px] text-typography-muted">
+            {t('itemCount', { count: items.length })}
+          </Text>
+        </View>
+        {items.length > 0 && (
+          <View className={isLandscape ? 'flex-1' : '-mt-2'}>
+            <LoadTargetBar />
+          </View>
+        )}
       </View>
       {items.length === 0 ? (
         <EmptyState
@@ -48,9 +59,6 @@ export function LauncherPage() {
         />
       ) : (
         <>
-          <View className="-mt-2">
-            <LoadTargetBar />
-          </View>
           <LauncherGrid items={items} onOpenOptions={setOptionsItemId} />
           <SlideshowBar />
         </>

@@ -26,9 +26,7 @@ export function SlideshowPage() {
     <Page
       title={t('title')}
       isScrollable={false}
-      action={
-        slideshows.length > 0 ? { ...createAction, icon: 'plus' } : undefined
-      }
+      action={{ ...createAction, icon: 'plus' }}
     >
       <ReorderableList
         data={slideshows}

@@ -22,7 +22,9 @@ import type { Slideshow, SlideshowRun } from '@/src/types/slideshow.type';
 import { addChannel } from './channel.actions';
 import { isItemMediaMissing } from './launcher.actions';
 import { cancelCue, reportSwitch, setCue } from './load.actions';
+import { pushUndoEntry } from './undo.actions';
 import {
+  editShow,
   findChannel,
   selectSelectedChannel,
   showBudgetNotice,
@@ -132,6 +134,12 @@ export function startSlideshow(slideshow: Slideshow, timeMs: number): boolean {
   const channelId = selectedChannel?.id ?? addChannel();
   if (channelId === null) {
     return false;
+  }
+  if (selectedChannel) {
+    const { layer } = selectedChannel;
+    editShow(draft =>
+      pushUndoEntry(draft, { kind: 'replaceLayer', channelId, layer }),
+    );
   }
   const timing = slideshow.dwellUnit === 'beat' ? 'beat' : 'now';
   const start = computeLaunchStart(

@@ -22,6 +22,10 @@ export function undoLastEdit(): boolean {
       if (entry.kind === 'deleteChannel') {
         draft.selectedChannelId = entry.channel.id;
       }
+      // A waiting cue would replace the restored layer again.
+      if (entry.kind === 'replaceLayer' || entry.kind === 'replaceSource') {
+        delete draft.cues[entry.channelId];
+      }
     })
   );
 }

@@ -38,5 +38,5 @@ it('ignores a move that arrives after the drop', () => {
 
   moveChannelDrag(LAUNCHER_TAB_POINT);
 
-  expect(useChannelDragStore.getState().isOverLauncherTab).toBe(false);
+  expect(useChannelDragStore.getState().isOverLauncher).toBe(false);
 });

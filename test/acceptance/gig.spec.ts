@@ -62,6 +62,10 @@ test('a set built on a fresh install plays, records and returns after a relaunch
     await tapButton(page, 'Open Library');
     await tapButton(page, 'Allow access');
     await loadPhoto(page, 'Horizon');
+    await tapButton(page, 'Show effects');
+    await expect(
+      page.getByRole('button', { name: 'Add effect' }),
+    ).toBeInViewport({ ratio: 1 });
     await tapButton(page, 'Add effect');
     await openTab(page, 'System Filters');
     await tapButton(page, 'Add Invert');

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { advanceTime, expect, launchApp, test } from '@/test/support/app';
 import { createAssetRecords, createSlideshowOf } from '@/test/support/launcher';
 import { captureCanvas, getPixel } from '@/test/support/pixels';
-import { createColorAsset } from '@/test/support/show';
+import { createColorAsset, createShow } from '@/test/support/show';
 import { dragTouch, getPoint, liftAndDrop } from '@/test/support/touch';
 
 const COLOR_ASSETS = [
@@ -52,6 +52,20 @@ test('a swipe deletes a tile, and undo brings it back', async ({ page }) => {
   await page.getByRole('button', { name: 'Undo' }).tap();
 
   await expect(tile).toBeVisible();
+});
+
+test('a preview dropped on the Launcher strip of a tablet becomes a preset', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await launchApp(page, createShow(COLOR_ASSETS[0]));
+
+  await liftAndDrop(
+    page.getByTestId('channel-tile-1'),
+    await getPoint(page.getByText('Drag a channel preview here')),
+  );
+
+  await expect(getTile(page, 'Red, Preset')).toBeVisible();
 });
 
 test('500 items mount only the tiles near the viewport', async ({ page }) => {

@@ -27,7 +27,7 @@ function DropScale({
   children,
 }: PropsWithChildren<{ channelId: string }>) {
   const isOverTarget = useChannelDragStore(
-    state => state.isOverLauncherTab && state.draggedChannelId === channelId,
+    state => state.isOverLauncher && state.draggedChannelId === channelId,
   );
   const style = useAnimatedStyle(() => ({
     transform: [

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SlideshowBar } from '@/src/components/slideshow/slideshow-bar.component';
@@ -7,6 +7,7 @@ import { Button } from '@/src/components/ui/button.component';
 import { ComputeMeter } from '@/src/components/ui/compute-meter.component';
 import { EmptyState } from '@/src/components/ui/empty-state.component';
 import { ErrorBoundary } from '@/src/components/ui/error-boundary.component';
+import { RoundButton } from '@/src/components/ui/round-button.component';
 import { useComputeBudget } from '@/src/hooks/useComputeBudget';
 import { CHANNEL_COST } from '@/src/libs/budget/budget';
 import { addChannel } from '@/src/store/channel.actions';
@@ -18,11 +19,11 @@ import { MasterControls } from './master-controls.component';
 import { PanelHeader } from './panel-header.component';
 
 /** The greyed button still takes a tap, so that the refusal can say what is missing. */
-function AddSlotBar() {
+function AddSlotBar({ children }: PropsWithChildren) {
   const { t } = useTranslation('performance');
   const { cost, limit } = useComputeBudget();
   return (
-    <View className="flex-row items-center gap-4 border-t border-surface-raised px-4 py-1.5">
+    <View className="flex-row items-center gap-3 border-t border-surface-raised px-4 py-1.5">
       <Button
         variant={cost + CHANNEL_COST > limit ? 'muted' : 'outline'}
         icon="plus"
@@ -30,6 +31,7 @@ function AddSlotBar() {
         onPress={addChannel}
       />
       <ComputeMeter className="flex-1" />
+      {children}
     </View>
   );
 }
@@ -67,6 +69,7 @@ export const ControlPanel = memo(function ControlPanel() {
   const { t } = useTranslation('performance');
   const isEmpty = useChannelStore(state => state.channels.length === 0);
   const channelId = useChannelStore(state => state.selectedChannelId);
+  const scrollRef = useRef<ScrollView>(null);
   if (isEmpty) {
     return <EmptyPanel />;
   }
@@ -81,6 +84,7 @@ export const ControlPanel = memo(function ControlPanel() {
       {/* Channels share one scroll position, so the same control stays under the finger. */}
       <ScrollView
         key={channelId === null ? 'master' : 'channel'}
+        ref={scrollRef}
         testID="control-panel"
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="px-4 pb-2"
@@ -93,7 +97,16 @@ export const ControlPanel = memo(function ControlPanel() {
           )}
         </ErrorBoundary>
       </ScrollView>
-      <AddSlotBar />
+      <AddSlotBar>
+        {channelId !== null && (
+          <RoundButton
+            icon="auto-fix"
+            iconColor="secondary"
+            label={t('showEffects')}
+            onPress={() => scrollRef.current?.scrollToEnd()}
+          />
+        )}
+      </AddSlotBar>
     </>
   );
 });

@@ -29,6 +29,7 @@ export function FormatPicker() {
   const { t } = useTranslation('settings');
   const { effectiveResolution, fps } = useSettingsStore();
   const supports4k = useOutputStore(selectSupports4k);
+  const isRecorderBusy = useRecordingStore(selectIsRecorderBusy);
   const hint = useFormatHint();
   return (
     <View className="bg-surface px-4 py-2">
@@ -37,7 +38,9 @@ export function FormatPicker() {
         options={RESOLUTIONS.map(value => ({
           value,
           label: t(`resolution.${value}`),
-          isDimmed: value === '4k' && !supports4k,
+          isDimmed:
+            value !== effectiveResolution &&
+            (isRecorderBusy || (value === '4k' && !supports4k)),
         }))}
         value={effectiveResolution}
         onChange={setResolution}
@@ -47,6 +50,7 @@ export function FormatPicker() {
         options={FRAME_RATES.map(value => ({
           value,
           label: t('format.fps', { fps: value }),
+          isDimmed: value !== fps && isRecorderBusy,
         }))}
         value={fps}
         onChange={setFrameRate}

@@ -50,17 +50,17 @@ export function SlideshowEditorSheet({
         headerRight={
           <>
             <IconButton
-              icon="pencil-outline"
-              label={t('common:rename')}
-              onPress={() => setOpenSheet('rename')}
-            />
-            <IconButton
               icon="delete-outline"
               label={t('delete')}
               onPress={() => {
                 onClose();
                 deleteSlideshow(slideshow);
               }}
+            />
+            <IconButton
+              icon="pencil-outline"
+              label={t('common:rename')}
+              onPress={() => setOpenSheet('rename')}
             />
           </>
         }

@@ -37,6 +37,16 @@ function PageHeader({ title, isTab, action }: PageProps) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
+
+  /** The history lists a page once, so a link to Performance can leave nothing before this page. */
+  function leavePage() {
+    if (navigation.canGoBack()) {
+      navigation.goBack();
+    } else {
+      navigation.navigate('Performance');
+    }
+  }
+
   return (
     <View
       className="bg-primary"
@@ -55,7 +65,7 @@ function PageHeader({ title, isTab, action }: PageProps) {
               size={28}
               color="background"
               label={t('back')}
-              onPress={navigation.goBack}
+              onPress={leavePage}
             />
           )}
         </View>

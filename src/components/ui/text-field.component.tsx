@@ -41,7 +41,7 @@ export function TextField({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        className={`rounded-xl border bg-background px-3 py-2.5 text-[16px] text-typography ${inputProps.multiline ? 'min-h-20' : 'min-h-11'} ${error ? 'border-error' : idleBorderClass}`}
+        className={`rounded-xl border bg-background px-3 py-2.5 text-[16px] text-typography ${inputProps.multiline ? 'min-h-20' : 'min-h-11'} ${error ? 'border-warning' : idleBorderClass}`}
         {...inputProps}
       />
       {error ? (
