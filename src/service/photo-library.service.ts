@@ -26,6 +26,15 @@ function convertPhoto({ node: { type, image } }: PhotoIdentifier): PhotoItem {
   };
 }
 
+/**
+ * iOS: the library reads the saved video back, which add-only access forbids.
+ * A save that really failed has the error domain of Photos.
+ */
+function isReadBackError(error: unknown): boolean {
+  const { code, domain } = error as { code?: string; domain?: string };
+  return code === 'E_UNABLE_TO_SAVE' && domain === 'RCTErrorDomain';
+}
+
 export function createPhotoLibrary(appLifecycle: AppLifecycle): PhotoLibrary {
   return {
     async listPhotos(cursor, pageSize) {
@@ -71,7 +80,13 @@ export function createPhotoLibrary(appLifecycle: AppLifecycle): PhotoLibrary {
       if (Platform.OS === 'android' && Platform.Version < 29) {
         await requestMultiple([PERMISSIONS.ANDROID.WRITE_EXTERNAL_STORAGE]);
       }
-      await CameraRoll.saveAsset(fileUri, { type: 'video' });
+      try {
+        await CameraRoll.saveAsset(fileUri, { type: 'video' });
+      } catch (error) {
+        if (!isReadBackError(error)) {
+          throw error;
+        }
+      }
     },
   };
 }
