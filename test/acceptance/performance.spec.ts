@@ -128,3 +128,19 @@ test('React renders nothing while idle, and only its row while a slider is dragg
   expect(paths).not.toEqual([]);
   expect(paths.filter(path => !path.includes('Slider:opacity'))).toEqual([]);
 });
+
+test('blackout works while a sheet is open beside the stage', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await launchApp(page, createShow(createColorAsset('Red', RED)));
+  await expectMasterColor(page, RED);
+  await page.getByRole('button', { name: 'Modulate Opacity' }).tap();
+  await page.getByRole('dialog').waitFor();
+
+  await page
+    .getByRole('switch', { name: 'Blackout', includeHidden: true })
+    .tap();
+
+  await expectMasterColor(page, BLACK);
+});

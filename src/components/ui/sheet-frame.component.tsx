@@ -52,6 +52,7 @@ export function SheetFrame({
       aria-modal={!isCovered}
       aria-hidden={isCovered}
       onAccessibilityEscape={motion.dismissSheet}
+      pointerEvents="box-none"
       className="absolute inset-0"
     >
       <Animated.View
@@ -63,7 +64,8 @@ export function SheetFrame({
         aria-hidden
         onStartShouldSetResponder={() => true}
         onResponderRelease={motion.dismissSheet}
-        className="absolute inset-0"
+        className="absolute"
+        style={layout.backdrop}
       />
       <KeyboardAvoidingView
         behavior="padding"

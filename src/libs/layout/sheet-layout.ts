@@ -26,6 +26,8 @@ interface SheetLayout {
   maxHeight: number;
   /** The region that is dimmed behind the sheet. */
   scrim: SheetDock;
+  /** The region in which a tap dismisses the sheet. Controls outside it stay usable. */
+  backdrop: SheetDock;
 }
 
 /** A sheet and its scrim stay inside `dock`. Without one, the sheet is centred and the whole window is dimmed. */
@@ -34,10 +36,13 @@ export function computeSheetLayout(
   insets: Insets,
   dock: SheetDock | null,
 ): SheetLayout {
+  const wholeWindow = { top: 0, left: 0, width: windowSize.width, bottom: 0 };
   if (dock) {
     const { top, left, width, bottom } = dock;
     const maxHeight = windowSize.height - top - bottom;
-    return { left, width, bottom, maxHeight, scrim: dock };
+    // A sheet beside the stage leaves blackout, tap tempo and record in view.
+    const backdrop = left > 0 ? dock : wholeWindow;
+    return { left, width, bottom, maxHeight, scrim: dock, backdrop };
   }
   const safeWidth = windowSize.width - insets.left - insets.right;
   const width = Math.min(safeWidth, MAX_SHEET_WIDTH);
@@ -49,6 +54,7 @@ export function computeSheetLayout(
       windowSize.height - insets.top - TOP_MARGIN,
       MAX_SHEET_HEIGHT,
     ),
-    scrim: { top: 0, left: 0, width: windowSize.width, bottom: 0 },
+    scrim: wholeWindow,
+    backdrop: wholeWindow,
   };
 }
