@@ -59,7 +59,7 @@ export function LauncherStrip() {
       {isDragging && (
         <View
           pointerEvents="none"
-          className={`absolute -inset-1 rounded-xl border-2 border-secondary ${isHovered ? 'bg-secondary/30' : 'bg-secondary/10'}`}
+          className={`absolute -inset-x-2 -bottom-2 top-0 rounded-xl border-2 border-secondary ${isHovered ? 'bg-secondary/30' : 'bg-secondary/10'}`}
         />
       )}
     </View>
