@@ -16,7 +16,7 @@ export function createFakes() {
   const midi = createMidiFakes(core);
   const output = createOutputFakes(core);
   const network = createNetworkFakes(core);
-  const dmx = createDmxFakes(core);
+  const dmx = createDmxFakes();
 
   const services: Services = {
     ...core.services,

@@ -1,5 +1,3 @@
-import type { CoreFakes } from './core/core-fakes';
-
 /** One row of the preview's control panel. */
 export type PanelControl =
   | { kind: 'button'; label: string; onPress: () => void }
@@ -20,13 +18,9 @@ export type PanelControl =
     };
 
 /** The fakes of one feature. */
-export interface FakeGroup<GroupServices, Controls> {
+export interface FakeGroup<GroupServices> {
   services: GroupServices;
   /** What acceptance tests call, through `window.preview`. */
-  controls: Controls;
+  controls: object;
   panelControls: PanelControl[];
 }
-
-export type FakeGroupFactory<GroupServices, Controls> = (
-  core: CoreFakes,
-) => FakeGroup<GroupServices, Controls>;

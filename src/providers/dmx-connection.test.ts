@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { createFakeAppLifecycle } from '@/dev/fakes/core/fake-app-lifecycle';
 import { createFakeClock } from '@/dev/fakes/core/fake-clock';
 import {
@@ -28,7 +28,7 @@ const FIXTURE = createTestFixture();
 
 let connection: DmxConnection;
 
-function createSetup() {
+function createHarness() {
   const clock = createFakeClock();
   const network = createFakeUdpNetwork();
   const udp = network.createHost(LOCAL_ADDRESS);
@@ -41,7 +41,7 @@ function createSetup() {
 
   /** Waits for the sockets, writes one frame and lets one second pass. */
   async function showColor(color: number[]): Promise<void> {
-    await setImmediate();
+    await flushPromises();
     connection.writeSample(createSample(() => color));
     clock.advanceTime(1000);
   }
@@ -49,10 +49,10 @@ function createSetup() {
 }
 
 async function startLitRig() {
-  const setup = createSetup();
-  setup.connect();
-  await setup.showColor(AMBER);
-  return setup;
+  const harness = createHarness();
+  harness.connect();
+  await harness.showColor(AMBER);
+  return harness;
 }
 
 beforeEach(() => {
@@ -85,7 +85,7 @@ it('sends no packet without premium', async () => {
 });
 
 it('reaches a typed node address when the socket refuses broadcast', async () => {
-  const { network, node, connect, showColor } = createSetup();
+  const { network, node, connect, showColor } = createHarness();
   network.setBroadcastRefused(true);
   setDmxPageVisible(true);
 
@@ -133,7 +133,7 @@ it('shows a failed send in the status and raises no notice', async () => {
 });
 
 it('starts sending once another app frees the Art-Net port', async () => {
-  const { clock, udp, node, connect, showColor } = createSetup();
+  const { clock, udp, node, connect, showColor } = createHarness();
   const otherApp = udp.openSocket({
     port: 6454,
     onBind: jest.fn(),

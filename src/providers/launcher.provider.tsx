@@ -6,7 +6,7 @@ import { useSavePreset } from '@/src/hooks/useSavePreset';
 import { useServices } from '@/src/hooks/useServices';
 import { getThumbnailPath } from '@/src/libs/launcher/thumbnail-path';
 import { connectCues } from './cue-connection';
-import { connectLauncherSync } from './sync-connection';
+import { connectLauncherSync } from './launcher-sync-connection';
 import { useChannelDragStore } from '@/src/store/useChannelDragStore';
 import { useLauncherStore } from '@/src/store/useLauncherStore';
 

@@ -24,7 +24,7 @@ import { ACTIVITY_INTERVAL_MS, connectMidi } from './midi-connection';
 const PAD = { kind: 'noteOn', midiChannel: 1, note: 36 } as const;
 const PAD_PRESS = [0x90, 36, 127, 36, 0];
 
-function createSetup() {
+function createHarness() {
   const clock = createFakeClock();
   const input = createFakeMidiInput(clock);
   const setInputs = jest.fn();
@@ -48,7 +48,7 @@ beforeEach(() => {
 });
 
 it('hands a burst of controls to the engine once, as value / 127', () => {
-  const { clock, input, setInputs } = createSetup();
+  const { clock, input, setInputs } = createHarness();
 
   input.sendBytes([0xb0, 20, 5, 20, 127, 0xb1, 7, 64]);
   clock.advanceTime(0);
@@ -59,7 +59,7 @@ it('hands a burst of controls to the engine once, as value / 127', () => {
 });
 
 it('sets the tempo from MIDI clock', () => {
-  const { repeatBytes } = createSetup();
+  const { repeatBytes } = createHarness();
   selectBpmSource('midiClock');
 
   repeatBytes([0xf8], 24 * 8, 60_000 / 140 / 24);
@@ -68,7 +68,7 @@ it('sets the tempo from MIDI clock', () => {
 });
 
 it('lights a device while it sends', () => {
-  const { clock, input } = createSetup();
+  const { clock, input } = createHarness();
   const isActive = () =>
     useMidiStatusStore.getState().activities[FAKE_CONTROLLER.id]?.isActive;
 
@@ -83,7 +83,7 @@ describe('a bound note', () => {
   it('toggles blackout once per press', () => {
     bindNote({ kind: 'blackout' }, PAD);
 
-    createSetup().input.sendBytes(PAD_PRESS);
+    createHarness().input.sendBytes(PAD_PRESS);
 
     expect(useMasterStore.getState().isBlackout).toBe(true);
   });
@@ -91,7 +91,7 @@ describe('a bound note', () => {
   it('taps the tempo', () => {
     bindNote({ kind: 'tapTempo' }, PAD);
 
-    createSetup().repeatBytes(PAD_PRESS, 4, 400);
+    createHarness().repeatBytes(PAD_PRESS, 4, 400);
 
     expect(useTempoStore.getState().beatClock.bpm).toBeCloseTo(150);
   });
@@ -99,7 +99,7 @@ describe('a bound note', () => {
   it('mutes a channel', () => {
     bindNote({ kind: 'muteChannel', channelId: addChannel()! }, PAD);
 
-    createSetup().input.sendBytes(PAD_PRESS);
+    createHarness().input.sendBytes(PAD_PRESS);
 
     expect(useChannelStore.getState().channels[0].muted).toBe(true);
   });
@@ -117,7 +117,7 @@ describe('a bound note', () => {
     });
     bindNote({ kind: 'bypassEffect', effectId: 'effect' }, PAD);
 
-    createSetup().input.sendBytes(PAD_PRESS);
+    createHarness().input.sendBytes(PAD_PRESS);
 
     const [effect] = useChannelStore.getState().channels[0].layer.effects;
     expect(effect.bypass).toBe(true);
@@ -134,7 +134,7 @@ describe('a bound note', () => {
     );
     bindNote({ kind: 'loadLauncherItem', itemId: 'item' }, PAD);
 
-    createSetup().input.sendBytes(PAD_PRESS);
+    createHarness().input.sendBytes(PAD_PRESS);
 
     expect(useChannelStore.getState().channels).toMatchObject([
       { layer: { blendMode: 'screen' } },
@@ -144,13 +144,13 @@ describe('a bound note', () => {
   it('does nothing on another MIDI channel', () => {
     bindNote({ kind: 'blackout' }, { ...PAD, midiChannel: 2 });
 
-    createSetup().input.sendBytes(PAD_PRESS);
+    createHarness().input.sendBytes(PAD_PRESS);
 
     expect(useMasterStore.getState().isBlackout).toBe(false);
   });
 
   it('works after the controller returns with another id', () => {
-    const { input } = createSetup();
+    const { input } = createHarness();
     bindNote({ kind: 'blackout' }, PAD);
 
     input.setDevices([{ ...FAKE_CONTROLLER, id: 'replugged' }]);
@@ -165,7 +165,7 @@ describe('a bound note', () => {
     useMidiStore.setState(useMidiStore.getInitialState());
 
     midiPersistence.restoreFields(createRecordReader(JSON.parse(json)));
-    createSetup().input.sendBytes(PAD_PRESS);
+    createHarness().input.sendBytes(PAD_PRESS);
 
     expect(useMasterStore.getState().isBlackout).toBe(true);
   });
@@ -174,7 +174,7 @@ describe('a bound note', () => {
     bindNote({ kind: 'blackout' }, PAD);
     bindNote({ kind: 'tapTempo' }, PAD);
 
-    createSetup().input.sendBytes(PAD_PRESS);
+    createHarness().input.sendBytes(PAD_PRESS);
 
     expect(useMasterStore.getState().isBlackout).toBe(false);
   });
@@ -182,7 +182,7 @@ describe('a bound note', () => {
 
 describe('learning', () => {
   it('takes the first control and ignores notes', () => {
-    const { clock, input } = createSetup();
+    const { clock, input } = createHarness();
     const onLearn = jest.fn();
     startLearn('form', { kind: 'controlChange', onLearn }, clock);
 
@@ -195,7 +195,7 @@ describe('learning', () => {
     [9999, 1],
     [10_000, 0],
   ])('after %d ms takes %d controls', (waitMs, expectedCount) => {
-    const { clock, input } = createSetup();
+    const { clock, input } = createHarness();
     const onLearn = jest.fn();
     startLearn('form', { kind: 'controlChange', onLearn }, clock);
 
@@ -206,7 +206,7 @@ describe('learning', () => {
   });
 
   it('does not run the action of the note that it takes', () => {
-    const { clock, input } = createSetup();
+    const { clock, input } = createHarness();
     bindNote({ kind: 'blackout' }, PAD);
     startLearn('row', { kind: 'noteOn', onLearn: jest.fn() }, clock);
 
@@ -216,7 +216,7 @@ describe('learning', () => {
   });
 
   it('restarts the countdown for a second control', () => {
-    const { clock } = createSetup();
+    const { clock } = createHarness();
     startLearn('first', { kind: 'noteOn', onLearn: jest.fn() }, clock);
     clock.advanceTime(6500);
 

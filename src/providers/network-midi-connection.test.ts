@@ -1,5 +1,5 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import '@/src/locales/i18n';
-import { setImmediate } from 'node:timers/promises';
 import fc from 'fast-check';
 import { createFakeAppLifecycle } from '@/dev/fakes/core/fake-app-lifecycle';
 import { createFakeClock } from '@/dev/fakes/core/fake-clock';
@@ -36,7 +36,7 @@ const CONTROL_BYTES = [0xb0, 20, 127];
 
 let disconnect: () => void;
 
-async function createSetup(busyPorts: number[] = []) {
+async function createHarness(busyPorts: number[] = []) {
   const clock = createFakeClock();
   const network = createFakeUdpNetwork();
   const udp = network.createHost(LOCAL_ADDRESS);
@@ -54,11 +54,11 @@ async function createSetup(busyPorts: number[] = []) {
     discovery,
     udp,
   });
-  await setImmediate();
+  await flushPromises();
 
   async function connectPeer(identity = LAPTOP) {
     const peer = createFakeMidiPeer(network, identity);
-    await setImmediate();
+    await flushPromises();
     peer.connect();
     const getLastAnswer = () =>
       parseSessionPacket(peer.receivedPackets.at(-1)!);
@@ -88,7 +88,7 @@ afterEach(() => {
 
 describe('the listener', () => {
   it('publishes its control port until it stops', async () => {
-    const { discovery } = await createSetup();
+    const { discovery } = await createHarness();
     expect(discovery.listServices(APPLE_MIDI_SERVICE)).toMatchObject([
       { name: 'Beamdeck', port: 5004 },
     ]);
@@ -99,7 +99,7 @@ describe('the listener', () => {
   });
 
   it('moves to the next pair of ports when one port is in use', async () => {
-    await createSetup([5005]);
+    await createHarness([5005]);
 
     expect(useMidiStatusStore.getState().listenerStatus).toEqual({
       kind: 'listening',
@@ -108,13 +108,13 @@ describe('the listener', () => {
   });
 
   it('fails when every pair of ports is in use', async () => {
-    await createSetup(CONTROL_PORTS);
+    await createHarness(CONTROL_PORTS);
 
     expect(useMidiStatusStore.getState().listenerStatus.kind).toBe('failed');
   });
 
   it('answers clock synchronization in units of 100 microseconds', async () => {
-    const { clock, connectPeer } = await createSetup();
+    const { clock, connectPeer } = await createHarness();
     const peer = await connectPeer();
     clock.advanceTime(250);
 
@@ -134,7 +134,7 @@ describe('the listener', () => {
   });
 
   it('throws on no datagram', async () => {
-    const peer = await (await createSetup()).connectPeer();
+    const peer = await (await createHarness()).connectPeer();
     const prefix = fc.constantFrom('', '\x80a', '\xff\xffIN', '\xff\xffCK');
 
     fc.assert(
@@ -150,7 +150,7 @@ describe('the listener', () => {
 
 describe('a new peer', () => {
   it('controls nothing', async () => {
-    const { connectPeer, onControlChange } = await createSetup();
+    const { connectPeer, onControlChange } = await createHarness();
 
     (await connectPeer()).sendBytes(CONTROL_BYTES);
 
@@ -158,7 +158,7 @@ describe('a new peer', () => {
   });
 
   it('controls the app once it is accepted', async () => {
-    const { connectPeer, onControlChange } = await createSetup();
+    const { connectPeer, onControlChange } = await createHarness();
     const peer = await connectPeer();
 
     setPeerAccepted(LAPTOP, true);
@@ -168,7 +168,7 @@ describe('a new peer', () => {
   });
 
   it('is not accepted for sharing its name with an accepted peer', async () => {
-    const { connectPeer, onControlChange } = await createSetup();
+    const { connectPeer, onControlChange } = await createHarness();
     setPeerAccepted(LAPTOP, true);
 
     const other = await connectPeer({ ...LAPTOP, address: '192.0.2.21' });
@@ -178,7 +178,7 @@ describe('a new peer', () => {
   });
 
   it('raises one notice however often it reconnects', async () => {
-    const peer = await (await createSetup()).connectPeer();
+    const peer = await (await createHarness()).connectPeer();
     const { notice } = useNoticeStore.getState();
 
     peer.disconnect();
@@ -189,7 +189,7 @@ describe('a new peer', () => {
   });
 
   it('is refused while too many others await acceptance', async () => {
-    const { connectPeer, fillPendingSessions } = await createSetup();
+    const { connectPeer, fillPendingSessions } = await createHarness();
     await fillPendingSessions();
 
     expect((await connectPeer()).getLastAnswer()?.command).toBe('NO');
@@ -200,14 +200,14 @@ describe('an accepted peer', () => {
   beforeEach(() => setPeerAccepted(LAPTOP, true));
 
   it('connects while too many others await acceptance', async () => {
-    const { connectPeer, fillPendingSessions } = await createSetup();
+    const { connectPeer, fillPendingSessions } = await createHarness();
     await fillPendingSessions();
 
     expect((await connectPeer()).getLastAnswer()?.command).toBe('OK');
   });
 
   it('is told that its session has ended when it is removed', async () => {
-    const peer = await (await createSetup()).connectPeer();
+    const peer = await (await createHarness()).connectPeer();
 
     removePeer(LAPTOP);
 
@@ -215,7 +215,7 @@ describe('an accepted peer', () => {
   });
 
   it('needs acceptance again after it was removed', async () => {
-    const { connectPeer, onControlChange } = await createSetup();
+    const { connectPeer, onControlChange } = await createHarness();
     const peer = await connectPeer();
 
     removePeer(LAPTOP);
@@ -226,7 +226,7 @@ describe('an accepted peer', () => {
   });
 
   it('counts as disconnected after it falls silent', async () => {
-    const { clock, connectPeer } = await createSetup();
+    const { clock, connectPeer } = await createHarness();
     await connectPeer();
 
     clock.advanceTime(SESSION_TIMEOUT_MS);
@@ -235,13 +235,13 @@ describe('an accepted peer', () => {
   });
 
   it('keeps its session when the app returns to the foreground', async () => {
-    const setup = await createSetup();
-    const peer = await setup.connectPeer();
+    const harness = await createHarness();
+    const peer = await harness.connectPeer();
 
-    setup.setIsForeground(true);
-    await setImmediate();
+    harness.setIsForeground(true);
+    await flushPromises();
     peer.sendBytes(CONTROL_BYTES);
 
-    expect(setup.onControlChange).toHaveBeenCalledTimes(1);
+    expect(harness.onControlChange).toHaveBeenCalledTimes(1);
   });
 });

@@ -19,8 +19,8 @@ import {
   selectEffectiveFormat,
   useSettingsStore,
 } from '@/src/store/useSettingsStore';
-import { createNetworkSourceFactory } from './network/network-source-factory';
-import { connectSender } from './network/sender-connection';
+import { createNetworkSourceFactory } from './network-source-factory';
+import { connectSender } from './sender-connection';
 
 /** The system closes sockets and codecs in the background, so all are reopened on return. */
 export function NetworkProvider({ children }: PropsWithChildren) {

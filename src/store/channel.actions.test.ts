@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createLayer } from '@/src/libs/channel/layer';
 import {
+  addChannels,
   createUnknownEffect,
   getChannels,
   getNotice,
@@ -16,10 +17,6 @@ import {
 import { loadSource } from './load.actions';
 import { undoLastEdit } from './undo.actions';
 import { selectShowCost, useChannelStore } from './useChannelStore';
-
-function addChannels(channelCount: number): string[] {
-  return Array.from({ length: channelCount }, () => addChannel()!);
-}
 
 function listChannelIds(): string[] {
   return getChannels().map(channel => channel.id);

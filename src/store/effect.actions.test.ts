@@ -10,6 +10,7 @@ import {
 } from '@/src/libs/channel/layer';
 import { createGeneratorPlayable } from '@/src/libs/playable/create-playable';
 import type { Effect } from '@/src/types/effect.type';
+import { getNotice } from '@/test/support/stores';
 import {
   addEffect,
   deleteEffect,
@@ -20,7 +21,6 @@ import {
 } from './effect.actions';
 import { undoLastEdit } from './undo.actions';
 import { useChannelStore } from './useChannelStore';
-import { useNoticeStore } from './useNoticeStore';
 
 const mirror = createEffect(mirrorEffect);
 const twirl = createEffect(twirlEffect);
@@ -34,7 +34,6 @@ function setUpChannel(effects: Effect[], layer = createLayer()): string {
 
 const getLayer = () => useChannelStore.getState().channels[0].layer;
 const listEffectTypes = () => getLayer().effects.map(effect => effect.type);
-const getNotice = () => useNoticeStore.getState().notice;
 
 it('appends an added effect to the chain', () => {
   const channelId = setUpChannel([mirror]);

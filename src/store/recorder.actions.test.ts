@@ -1,18 +1,19 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { createFakeClock } from '@/dev/fakes/core/fake-clock';
 import { MIN_FREE_BYTES } from '@/src/libs/recording/recording';
 import { createRecordReader } from '@/src/libs/storage/record-reader';
 import '@/src/locales/i18n';
 import { MediaError } from '@/src/types/media.type';
+import { getNotice } from '@/test/support/stores';
 import { createRecorder, STORAGE_CHECK_INTERVAL_MS } from './recorder.actions';
 import { deleteRecording, loadRecording } from './recording.actions';
 import { useAssetStore } from './useAssetStore';
-import { useNoticeStore } from './useNoticeStore';
 import { recordingPersistence, useRecordingStore } from './useRecordingStore';
 import { setInitialFormat } from './useSettingsStore';
 
 const PROBED_DURATION_SEC = 7;
 
-function createFixture() {
+function createHarness() {
   const clock = createFakeClock();
   const { advanceTime } = clock;
   const detachSink = jest.fn();
@@ -51,17 +52,9 @@ function createFixture() {
   };
 }
 
-function flushPromises(): Promise<void> {
-  return new Promise(resolve => setImmediate(resolve));
-}
-
-function getNoticeMessage(): string | undefined {
-  return useNoticeStore.getState().notice?.message;
-}
-
 /** Starts a recording, then keeps only what the store had saved. */
 async function killDuringRecording(): Promise<void> {
-  await createFixture().recorder.startRecording();
+  await createHarness().recorder.startRecording();
   const fields = recordingPersistence.serializeFields();
   useRecordingStore.setState(useRecordingStore.getInitialState());
   recordingPersistence.restoreFields(createRecordReader(fields));
@@ -75,7 +68,7 @@ beforeEach(() => {
 
 describe('starting', () => {
   it('encodes at the chosen resolution and frame rate', async () => {
-    const { recorder, startEncoding } = createFixture();
+    const { recorder, startEncoding } = createHarness();
 
     await recorder.startRecording();
 
@@ -86,18 +79,18 @@ describe('starting', () => {
   });
 
   it('refuses below 500 MB free', async () => {
-    const { recorder, files, startEncoding } = createFixture();
+    const { recorder, files, startEncoding } = createHarness();
     files.getFreeBytes.mockResolvedValue(MIN_FREE_BYTES - 1);
 
     await recorder.startRecording();
 
     expect(startEncoding).not.toHaveBeenCalled();
     expect(useRecordingStore.getState().status.phase).toBe('idle');
-    expect(getNoticeMessage()).toContain('needs 500 MB');
+    expect(getNotice()?.message).toContain('needs 500 MB');
   });
 
   it('starts one encoder for a double tap', async () => {
-    const { recorder, startEncoding } = createFixture();
+    const { recorder, startEncoding } = createHarness();
 
     await Promise.all([recorder.startRecording(), recorder.startRecording()]);
 
@@ -105,7 +98,7 @@ describe('starting', () => {
   });
 
   it('leaves no recording when the encoder refuses the format', async () => {
-    const { recorder, startEncoding } = createFixture();
+    const { recorder, startEncoding } = createHarness();
     startEncoding.mockRejectedValue(new Error('No encoder for the format'));
 
     await recorder.startRecording();
@@ -113,13 +106,13 @@ describe('starting', () => {
     expect(useRecordingStore.getState()).toEqual(
       useRecordingStore.getInitialState(),
     );
-    expect(getNoticeMessage()).toContain("Couldn't start");
+    expect(getNotice()?.message).toContain("Couldn't start");
   });
 });
 
 describe('stopping', () => {
   it('lists the recording with its clock duration', async () => {
-    const { recorder, advanceTime } = createFixture();
+    const { recorder, advanceTime } = createHarness();
     await recorder.startRecording();
     advanceTime(10_000);
 
@@ -133,7 +126,7 @@ describe('stopping', () => {
   });
 
   it('stops and saves when free storage falls below 500 MB', async () => {
-    const { recorder, advanceTime, files } = createFixture();
+    const { recorder, advanceTime, files } = createHarness();
     await recorder.startRecording();
     files.getFreeBytes.mockResolvedValue(MIN_FREE_BYTES - 1);
 
@@ -141,11 +134,11 @@ describe('stopping', () => {
     await flushPromises();
 
     expect(useRecordingStore.getState().recordings).toHaveLength(1);
-    expect(getNoticeMessage()).toContain('Less than 500 MB');
+    expect(getNotice()?.message).toContain('Less than 500 MB');
   });
 
   it('keeps recording when a free storage query fails', async () => {
-    const { recorder, advanceTime, files } = createFixture();
+    const { recorder, advanceTime, files } = createHarness();
     await recorder.startRecording();
     files.getFreeBytes.mockRejectedValue(new Error('statfs failed'));
 
@@ -156,7 +149,7 @@ describe('stopping', () => {
   });
 
   it('honours a stop that arrives while the encoder is starting', async () => {
-    const { recorder, detachSink } = createFixture();
+    const { recorder, detachSink } = createHarness();
 
     await Promise.all([
       recorder.startRecording(),
@@ -168,7 +161,7 @@ describe('stopping', () => {
   });
 
   it('finalizes once for two simultaneous stops', async () => {
-    const { recorder, finishEncoding } = createFixture();
+    const { recorder, finishEncoding } = createHarness();
     await recorder.startRecording();
 
     await Promise.all([
@@ -180,7 +173,7 @@ describe('stopping', () => {
   });
 
   it('keeps the playable part of the file after an encoder error', async () => {
-    const { recorder, startEncoding, finishEncoding } = createFixture();
+    const { recorder, startEncoding, finishEncoding } = createHarness();
     await recorder.startRecording();
     finishEncoding.mockRejectedValue(new Error('The writer has failed'));
     const reportError = startEncoding.mock.calls[0][2];
@@ -191,16 +184,16 @@ describe('stopping', () => {
     expect(useRecordingStore.getState().recordings).toMatchObject([
       { durationSec: PROBED_DURATION_SEC },
     ]);
-    expect(getNoticeMessage()).toContain('saved up to that point');
+    expect(getNotice()?.message).toContain('saved up to that point');
   });
 });
 
 it('does not recover a file that an earlier recorder is still finalizing', async () => {
-  const earlier = createFixture();
+  const earlier = createHarness();
   earlier.finishEncoding.mockReturnValue(new Promise(() => {}));
   await earlier.recorder.startRecording();
   earlier.recorder.stopRecording('background');
-  const { recorder, probeMedia, files } = createFixture();
+  const { recorder, probeMedia, files } = createHarness();
   probeMedia.mockRejectedValue(new MediaError('corruptFile', 'No samples'));
 
   await recorder.recoverRecordings();
@@ -212,7 +205,7 @@ describe('the launch after a kill', () => {
   beforeEach(killDuringRecording);
 
   it('lists the unfinished file with its probed duration', async () => {
-    await createFixture().recorder.recoverRecordings();
+    await createHarness().recorder.recoverRecordings();
 
     expect(useRecordingStore.getState()).toMatchObject({
       recordings: [{ durationSec: PROBED_DURATION_SEC }],
@@ -221,7 +214,7 @@ describe('the launch after a kill', () => {
   });
 
   it('deletes a file that holds no playable frame', async () => {
-    const { recorder, probeMedia, files } = createFixture();
+    const { recorder, probeMedia, files } = createHarness();
     probeMedia.mockRejectedValue(new MediaError('corruptFile', 'No samples'));
 
     await recorder.recoverRecordings();
@@ -231,7 +224,7 @@ describe('the launch after a kill', () => {
   });
 
   it('keeps the file for the next launch when no decoder is available', async () => {
-    const { recorder, probeMedia, files } = createFixture();
+    const { recorder, probeMedia, files } = createHarness();
     probeMedia.mockRejectedValue(new MediaError('decoderUnavailable', 'Busy'));
 
     await recorder.recoverRecordings();
@@ -243,7 +236,7 @@ describe('the launch after a kill', () => {
 
 describe('a saved recording', () => {
   async function createSavedRecording() {
-    const { recorder, files } = createFixture();
+    const { recorder, files } = createHarness();
     await recorder.startRecording();
     await recorder.stopRecording('manual');
     return { files, recording: useRecordingStore.getState().recordings[0] };

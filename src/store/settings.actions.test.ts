@@ -1,6 +1,6 @@
 import '@/src/locales/i18n';
 import { createDisplay } from '@/test/fakes/display';
-import { addChannel } from './channel.actions';
+import { addChannels, getNotice } from '@/test/support/stores';
 import {
   setFrameRate,
   setResolution,
@@ -20,16 +20,6 @@ function connect4kDisplay(): void {
 function unplugDisplay(): void {
   setDisplays([]);
   updateEffectiveResolution();
-}
-
-function addChannels(channelCount: number): void {
-  for (let index = 0; index < channelCount; index++) {
-    addChannel();
-  }
-}
-
-function getNoticeMessage(): string | undefined {
-  return useNoticeStore.getState().notice?.message;
 }
 
 function getEffectiveResolution(): string {
@@ -52,7 +42,7 @@ describe('choosing a format', () => {
     setResolution('4k');
 
     expect(getEffectiveResolution()).toBe('1080p');
-    expect(getNoticeMessage()).toBe('4K needs a 4K display. Using 1080p.');
+    expect(getNotice()?.message).toBe('4K needs a 4K display. Using 1080p.');
   });
 
   it('allows 4K when the show reaches its budget exactly', () => {
@@ -71,7 +61,7 @@ describe('choosing a format', () => {
     setResolution('4k');
 
     expect(useSettingsStore.getState().resolution).toBe('1080p');
-    expect(getNoticeMessage()).toContain('4K at 30 fps needs 20 more');
+    expect(getNotice()?.message).toContain('4K at 30 fps needs 20 more');
   });
 
   it('refuses 60 fps over its budget and names the missing units', () => {
@@ -80,7 +70,7 @@ describe('choosing a format', () => {
     setFrameRate(60);
 
     expect(useSettingsStore.getState().fps).toBe(30);
-    expect(getNoticeMessage()).toContain('1080p at 60 fps needs 10 more');
+    expect(getNotice()?.message).toContain('1080p at 60 fps needs 10 more');
   });
 
   it('refuses another resolution while recording', () => {
@@ -89,7 +79,7 @@ describe('choosing a format', () => {
     setResolution('720p');
 
     expect(getEffectiveResolution()).toBe('1080p');
-    expect(getNoticeMessage()).toContain('Stop recording');
+    expect(getNotice()?.message).toContain('Stop recording');
   });
 });
 
@@ -103,7 +93,7 @@ describe('after choosing 4K', () => {
     unplugDisplay();
 
     expect(getEffectiveResolution()).toBe('1080p');
-    expect(getNoticeMessage()).toContain('Using 1080p');
+    expect(getNotice()?.message).toContain('Using 1080p');
   });
 
   it('shows the notice once for one fallback', () => {
@@ -112,7 +102,7 @@ describe('after choosing 4K', () => {
 
     updateEffectiveResolution();
 
-    expect(getNoticeMessage()).toBeUndefined();
+    expect(getNotice()?.message).toBeUndefined();
   });
 
   it('returns to 4K with the display', () => {
@@ -130,7 +120,7 @@ describe('after choosing 4K', () => {
     connect4kDisplay();
 
     expect(getEffectiveResolution()).toBe('1080p');
-    expect(getNoticeMessage()).toContain('over the 4K compute budget');
+    expect(getNotice()?.message).toContain('over the 4K compute budget');
     expect(useChannelStore.getState().channels).toHaveLength(6);
   });
 

@@ -12,6 +12,7 @@ import {
   selectBpmSource,
   tapTempo,
 } from './tempo.actions';
+import type { SwitchTrigger } from './useChannelStore';
 import { useTempoStore } from './useTempoStore';
 
 const HOUR_MS = 3_600_000;
@@ -23,7 +24,10 @@ const getPhaseError = (timeMs: number) =>
   getPosition(timeMs) - Math.round(getPosition(timeMs));
 
 function createTimes(startMs: number, intervalMs: number, count: number) {
-  return Array.from({ length: count }, (_, i) => startMs + i * intervalMs);
+  return Array.from(
+    { length: count },
+    (_, index) => startMs + index * intervalMs,
+  );
 }
 
 /** Reports a steady source on each of 8 beats and returns the last beat's time. */
@@ -227,28 +231,31 @@ describe('automatic sources', () => {
 });
 
 describe('switcher', () => {
+  const reportSwitches = (trigger: SwitchTrigger, timesMs: number[]) =>
+    timesMs.forEach(timeMs => reportSwitchTime(trigger, timeMs));
+
   beforeEach(() => selectBpmSource('switcher'));
 
   it('follows cuts on every bar', () => {
-    createTimes(0, 1875, 4).forEach(t => reportSwitchTime('manual', t));
+    reportSwitches('manual', createTimes(0, 1875, 4));
 
     expect(getBpm()).toBeCloseTo(128);
   });
 
   it('follows a mix of one-bar and half-bar cuts', () => {
-    [0, 2400, 3600, 4800, 7200].forEach(t => reportSwitchTime('manual', t));
+    reportSwitches('manual', [0, 2400, 3600, 4800, 7200]);
 
     expect(getBpm()).toBeCloseTo(100);
   });
 
   it('keeps the tempo when the cuts are irregular', () => {
-    [0, 1300, 4400, 5300, 7500].forEach(t => reportSwitchTime('manual', t));
+    reportSwitches('manual', [0, 1300, 4400, 5300, 7500]);
 
     expect(getBpm()).toBe(120);
   });
 
   it('ignores slideshows timed in beats', () => {
-    createTimes(0, 1875, 8).forEach(t => reportSwitchTime('beatSlideshow', t));
+    reportSwitches('beatSlideshow', createTimes(0, 1875, 8));
 
     expect(getBpm()).toBe(120);
   });
@@ -256,6 +263,7 @@ describe('switcher', () => {
 
 describe('MIDI clock', () => {
   const TICK_MS = 60_000 / 132 / 24;
+  const reportTick = (timeMs: number) => reportMidiClock('tick', timeMs);
 
   beforeEach(() => {
     selectBpmSource('midiClock');
@@ -277,11 +285,11 @@ describe('MIDI clock', () => {
   });
 
   it('keeps the beat across Stop and Continue', () => {
-    createTimes(0, TICK_MS, 30).forEach(t => reportMidiClock('tick', t));
+    createTimes(0, TICK_MS, 30).forEach(reportTick);
     reportMidiClock('stop', 600);
     reportMidiClock('continue', 5000);
 
-    createTimes(5000, TICK_MS, 192).forEach(t => reportMidiClock('tick', t));
+    createTimes(5000, TICK_MS, 192).forEach(reportTick);
 
     expect(getPhaseError(5000 + (240 - 30) * TICK_MS)).toBeCloseTo(0);
   });

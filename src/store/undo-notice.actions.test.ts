@@ -1,12 +1,12 @@
 import '@/src/locales/i18n';
 import { createChannel } from '@/src/libs/channel/layer';
+import { getNotice } from '@/test/support/stores';
 import { deleteChannel, moveChannel, toggleMute } from './channel.actions';
 import { showUndoNotice } from './undo-notice.actions';
 import { useChannelStore } from './useChannelStore';
-import { showNotice, useNoticeStore } from './useNoticeStore';
+import { showNotice } from './useNoticeStore';
 
 const channels = [createChannel(), createChannel(), createChannel()];
-const getNotice = () => useNoticeStore.getState().notice;
 
 beforeEach(() => {
   useChannelStore.setState({ channels, undoEntries: [] });

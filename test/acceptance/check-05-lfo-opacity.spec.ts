@@ -1,8 +1,11 @@
-import { advanceTime, expect, launchApp, test } from '../support/app';
-import { captureMaster, expectMasterColor } from '../support/master-preview';
-import { getPixel } from '../support/pixels';
-import { createColorAsset, createShow } from '../support/show';
-import { pressLong } from '../support/touch';
+import { advanceTime, expect, launchApp, test } from '@/test/support/app';
+import {
+  captureMaster,
+  expectMasterColor,
+} from '@/test/support/master-preview';
+import { getPixel } from '@/test/support/pixels';
+import { createColorAsset, createShow } from '@/test/support/show';
+import { pressLong } from '@/test/support/touch';
 
 const STEP_MS = 100;
 const FRAME_COUNT = 34;

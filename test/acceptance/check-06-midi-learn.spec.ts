@@ -5,10 +5,10 @@ import {
   launchApp,
   relaunchApp,
   test,
-} from '../support/app';
-import { expectMasterColor } from '../support/master-preview';
-import { openMidiSource, sendMidi } from '../support/midi';
-import { createColorAsset, createShow } from '../support/show';
+} from '@/test/support/app';
+import { expectMasterColor } from '@/test/support/master-preview';
+import { openMidiSource, sendMidi } from '@/test/support/midi';
+import { createColorAsset, createShow } from '@/test/support/show';
 
 async function startLearn(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Learn', exact: true }).tap();

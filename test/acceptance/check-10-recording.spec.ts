@@ -1,6 +1,7 @@
 import { expect, launchApp, test } from '@/test/support/app';
 import { openSettingsPage } from '@/test/support/navigation';
 import {
+  CODEC_TOLERANCE,
   decodeRecording,
   recordFrames,
   startRecording,
@@ -15,7 +16,6 @@ import {
 import { createColorAsset, createShow } from '@/test/support/show';
 
 const ORANGE: Rgb = [230, 120, 30];
-const CODEC_TOLERANCE = 16;
 
 test('a 10 s recording plays back at the chosen resolution', async ({
   page,

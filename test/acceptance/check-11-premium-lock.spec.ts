@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { expect, launchApp, test } from '../support/app';
-import { openSettingsPage } from '../support/navigation';
+import { expect, launchApp, test } from '@/test/support/app';
+import { openSettingsPage } from '@/test/support/navigation';
 
 function tapUnlock(page: Page): Promise<void> {
   return page.getByRole('button', { name: 'Unlock for $14.99' }).tap();

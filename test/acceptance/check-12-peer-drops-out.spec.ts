@@ -5,20 +5,17 @@ import {
   launchApp,
   resumeClock,
   test,
-} from '../support/app';
-import { expectMasterColor } from '../support/master-preview';
-import {
-  createNetworkShow,
-  openNetworkInputForm,
-  submitAccessCode,
-} from '../support/network';
+} from '@/test/support/app';
+import { expectMasterColor } from '@/test/support/master-preview';
+import { createNetworkShow, submitAccessCode } from '@/test/support/network';
+import { openPlayableForm } from '@/test/support/playables';
 
 test('a network input shows "reconnecting" while its device is off, and resumes when it returns', async ({
   page,
 }) => {
   const badge = page.getByTestId('channel-tile-1').getByText('Reconnecting');
   await launchApp(page);
-  await openNetworkInputForm(page);
+  await openPlayableForm(page, 'Network Input');
   await page.getByRole('radio', { name: FAKE_PEER.name }).tap();
   await submitAccessCode(page, FAKE_PEER.accessCode);
   await expectMasterColor(page, FAKE_PEER.centerColor);

@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 import { FAKE_NODE_ADDRESS } from '@/dev/fakes/dmx/fake-artnet-node';
 import type { Fixture } from '@/src/types/fixture.type';
-import { advanceTime, expect, launchApp, test } from '../support/app';
-import { createTestFixture } from '../support/dmx';
-import { sendMidi } from '../support/midi';
-import { goBack, openSettingsPage } from '../support/navigation';
-import { createColorAsset, createShow } from '../support/show';
+import { advanceTime, expect, launchApp, test } from '@/test/support/app';
+import { createTestFixture } from '@/test/support/dmx';
+import { sendMidi } from '@/test/support/midi';
+import { goBack, openSettingsPage } from '@/test/support/navigation';
+import { createColorAsset, createShow } from '@/test/support/show';
 
 function launchWithRig(
   page: Page,

@@ -12,7 +12,7 @@ import {
 } from '@/test/support/app';
 import { openTab } from '@/test/support/navigation';
 import { captureCanvas, getPixel, type Rgb } from '@/test/support/pixels';
-import { renderMaster } from '@/test/support/playables';
+import { pollMasterPixel, renderMaster } from '@/test/support/playables';
 import { createColorAsset, createShow } from '@/test/support/show';
 import { getPoint, liftAndDrop } from '@/test/support/touch';
 
@@ -24,10 +24,6 @@ async function launchWithEffects(page: Page, ...effects: Effect[]) {
   show.channels[0].layer.effects = effects;
   await launchApp(page, show);
   await advanceTime(page, 0);
-}
-
-function pollMasterPixel(page: Page) {
-  return expect.poll(async () => getPixel(await renderMaster(page)));
 }
 
 test('an effect previews in its tile, and changes the mix once it is added', async ({

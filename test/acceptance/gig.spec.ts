@@ -7,7 +7,12 @@ import {
   test,
 } from '@/test/support/app';
 import { openMidiSource, sendMidi } from '@/test/support/midi';
-import { goBack, openSettingsPage, openTab } from '@/test/support/navigation';
+import {
+  goBack,
+  openSettingsPage,
+  openTab,
+  tapButton,
+} from '@/test/support/navigation';
 import {
   captureOutput,
   getStagePoint,
@@ -20,10 +25,6 @@ import { getPixel } from '@/test/support/pixels';
 import { dragTouch } from '@/test/support/touch';
 
 const FADER_CC = 20;
-
-function tapButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).tap();
-}
 
 async function savePreset(page: Page): Promise<void> {
   await tapButton(page, 'Channel menu');

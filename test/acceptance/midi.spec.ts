@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
-import { expect, launchApp, test } from '../support/app';
-import { expectMasterColor } from '../support/master-preview';
-import { sendMidi } from '../support/midi';
-import { goBack, openSettingsPage } from '../support/navigation';
-import { createColorAsset, createShow } from '../support/show';
+import { expect, launchApp, test } from '@/test/support/app';
+import { expectMasterColor } from '@/test/support/master-preview';
+import { sendMidi } from '@/test/support/midi';
+import { goBack, openSettingsPage } from '@/test/support/navigation';
+import { createColorAsset, createShow } from '@/test/support/show';
 
 async function returnToPerformance(page: Page): Promise<void> {
   await goBack(page);

@@ -7,17 +7,17 @@ import {
   launchApp,
   relaunchApp,
   test,
-} from '../support/app';
-import { expectMasterColor } from '../support/master-preview';
-import { openSettingsPage } from '../support/navigation';
+} from '@/test/support/app';
+import { expectMasterColor } from '@/test/support/master-preview';
+import { openSettingsPage } from '@/test/support/navigation';
 import {
   createNetworkShow,
-  openNetworkInputForm,
   OWN_ACCESS_CODE,
   submitAccessCode,
   tapSwitch,
-} from '../support/network';
-import { createColorAsset, createShow } from '../support/show';
+} from '@/test/support/network';
+import { openPlayableForm } from '@/test/support/playables';
+import { createColorAsset, createShow } from '@/test/support/show';
 
 const MIX_COLOR: [number, number, number] = [0, 200, 100];
 
@@ -129,7 +129,7 @@ test('a typed address needs the right code once, which stays out of the show', a
   page,
 }) => {
   await launchApp(page);
-  await openNetworkInputForm(page);
+  await openPlayableForm(page, 'Network Input');
   await page.getByRole('textbox', { name: 'Address' }).fill(FAKE_PEER.host);
   await submitAccessCode(page, '00000000');
   await expect(page.getByText(/isn't this sender's code/)).toBeVisible();
@@ -144,13 +144,19 @@ test('a typed address needs the right code once, which stays out of the show', a
   expect(show).not.toContain(FAKE_PEER.accessCode);
 });
 
-test('a channel whose sender has a new code plays again once it is entered', async ({
+test('a rejected access code is corrected from the channel panel', async ({
   page,
 }) => {
   await launchApp(page, createNetworkShow('00000000'));
+  await expect(page.getByText('Wrong access code')).toBeVisible();
 
-  await page.getByRole('button', { name: /^Enter .*code/ }).tap();
+  await page.getByRole('button', { name: 'Enter code' }).tap();
   await submitAccessCode(page, FAKE_PEER.accessCode);
 
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText('Wrong access code')).toBeHidden();
+  await expect
+    .poll(() => page.evaluate(() => window.preview.network.getDecoderCount()))
+    .toBe(1);
   await expectMasterColor(page, FAKE_PEER.centerColor);
 });

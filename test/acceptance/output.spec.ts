@@ -5,6 +5,7 @@ import { expect, launchApp, relaunchApp, test } from '@/test/support/app';
 import { goBack, openSettingsPage } from '@/test/support/navigation';
 import {
   captureOutput,
+  CODEC_TOLERANCE,
   decodeRecording,
   getStagePoint,
   plugDisplays,
@@ -23,7 +24,6 @@ import { startTouch } from '@/test/support/touch';
 
 const BLUE: Rgb = [20, 60, 220];
 const BLACK: Rgb = [0, 0, 0];
-const CODEC_TOLERANCE = 16;
 const FRAME_MS = 1000 / 30;
 const SMALL_FORMAT = { settings: { resolution: '720p', fps: 30 } };
 
@@ -124,15 +124,15 @@ test('output, mapping and recording survive 50 reconnections that begin during a
 test('the grid shows on the output only while the mapping page is open', async ({
   page,
 }) => {
-  const readCentre = async () => getPixel(await captureOutput(page), 0.5, 0.4);
+  const readCenter = async () => getPixel(await captureOutput(page), 0.5, 0.4);
   await launchBlueShow(page, { displays: ['projector'] });
   await page.getByRole('button', { name: 'Output & Mapping' }).tap();
 
   await page.getByRole('switch', { name: 'Show grid on the output' }).tap();
-  await expect.poll(readCentre).toEqual([255, 255, 255]);
+  await expect.poll(readCenter).toEqual([255, 255, 255]);
 
   await goBack(page);
-  await expect.poll(readCentre).toEqual(BLUE);
+  await expect.poll(readCenter).toEqual(BLUE);
 });
 
 test('a recording keeps its clock duration when every third frame is dropped', async ({

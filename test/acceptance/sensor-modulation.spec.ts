@@ -5,20 +5,20 @@ import {
   launchApp,
   resumeClock,
   test,
-} from '../support/app';
-import { captureMaster, expectMasterColor } from '../support/master-preview';
-import { getPixel } from '../support/pixels';
-import { createColorAsset, createShow } from '../support/show';
+} from '@/test/support/app';
+import {
+  captureMaster,
+  expectMasterColor,
+} from '@/test/support/master-preview';
+import { selectOption } from '@/test/support/navigation';
+import { getPixel } from '@/test/support/pixels';
+import { createColorAsset, createShow } from '@/test/support/show';
 
 async function openOpacitySheet(page: Page) {
   await launchApp(page, createShow(createColorAsset('White', [255, 255, 255])));
   await expectMasterColor(page, [255, 255, 255]);
   await advanceTime(page, 0);
   await page.getByRole('button', { name: 'Modulate Opacity' }).tap();
-}
-
-async function selectOption(page: Page, name: string) {
-  await page.getByRole('radio', { name, exact: true }).tap();
 }
 
 /** The brightest master frame over one beat of the drum loop. */

@@ -6,9 +6,9 @@ import {
   launchApp,
   relaunchApp,
   test,
-} from '../support/app';
-import { goBack, openSettingsPage, openTab } from '../support/navigation';
-import { createColorAsset, createShow } from '../support/show';
+} from '@/test/support/app';
+import { goBack, openSettingsPage, openTab } from '@/test/support/navigation';
+import { createColorAsset, createShow } from '@/test/support/show';
 
 const getReadout = (page: Page) =>
   page.getByRole('button', { name: /^Tap tempo, / });

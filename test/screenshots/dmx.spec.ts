@@ -2,15 +2,14 @@ import type { Page } from '@playwright/test';
 import { FAKE_NODE_ADDRESS } from '@/dev/fakes/dmx/fake-artnet-node';
 import { ART_NET_PORT } from '@/src/libs/artnet/artnet-packet';
 import type { PurchaseResult } from '@/src/types/billing.type';
-import { advanceTime, test } from '../support/app';
-import { createTestFixture } from '../support/dmx';
-import { openSettingsPage } from '../support/navigation';
-import { captureScreen, launchAtFullFrameRate } from '../support/screenshots';
-import { createSampleAsset, createShow } from '../support/show';
-
-function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).tap();
-}
+import { advanceTime, test } from '@/test/support/app';
+import { createTestFixture } from '@/test/support/dmx';
+import { openSettingsPage, tapButton } from '@/test/support/navigation';
+import {
+  captureScreen,
+  launchAtFullFrameRate,
+} from '@/test/support/screenshots';
+import { createSampleAsset, createShow } from '@/test/support/show';
 
 function setPurchaseResult(page: Page, result: PurchaseResult): Promise<void> {
   return page.evaluate(

@@ -1,9 +1,12 @@
 import { CONTROL_PORTS } from '@/src/libs/rtp-midi/rtp-midi-listener';
-import { advanceTime, test } from '../support/app';
-import { openMidiSource, sendMidi } from '../support/midi';
-import { openSettingsPage } from '../support/navigation';
-import { captureScreen, launchAtFullFrameRate } from '../support/screenshots';
-import { createSampleAsset, createShow } from '../support/show';
+import { advanceTime, test } from '@/test/support/app';
+import { openMidiSource, sendMidi } from '@/test/support/midi';
+import { openSettingsPage } from '@/test/support/navigation';
+import {
+  captureScreen,
+  launchAtFullFrameRate,
+} from '@/test/support/screenshots';
+import { createSampleAsset, createShow } from '@/test/support/show';
 
 test('the MIDI page', async ({ page }) => {
   const show = createShow(createSampleAsset('Aurora'));

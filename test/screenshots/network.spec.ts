@@ -1,15 +1,18 @@
 import { FAKE_PEER } from '@/dev/fakes/network/fake-peer-profile';
-import { advanceTime, test } from '../support/app';
-import { expectMasterColor } from '../support/master-preview';
-import { openSettingsPage } from '../support/navigation';
+import { advanceTime, test } from '@/test/support/app';
+import { expectMasterColor } from '@/test/support/master-preview';
+import { openSettingsPage } from '@/test/support/navigation';
 import {
   createNetworkShow,
-  openNetworkInputForm,
   OWN_ACCESS_CODE,
   submitAccessCode,
   tapSwitch,
-} from '../support/network';
-import { captureScreen, launchAtFullFrameRate } from '../support/screenshots';
+} from '@/test/support/network';
+import { openPlayableForm } from '@/test/support/playables';
+import {
+  captureScreen,
+  launchAtFullFrameRate,
+} from '@/test/support/screenshots';
 
 test('Network page', async ({ page }) => {
   await launchAtFullFrameRate(page, createNetworkShow(FAKE_PEER.accessCode));
@@ -45,7 +48,7 @@ test('Network page without access, a network or NDI', async ({ page }) => {
 
 test('Network Input', async ({ page }) => {
   await launchAtFullFrameRate(page);
-  await openNetworkInputForm(page);
+  await openPlayableForm(page, 'Network Input');
   await captureScreen(page, 'network-form');
 
   await page.getByRole('radio', { name: FAKE_PEER.name }).tap();

@@ -1,11 +1,10 @@
-import type { Page } from '@playwright/test';
-import { advanceTime, test } from '../support/app';
-import { captureScreen, launchAtFullFrameRate } from '../support/screenshots';
-import { createSampleAsset, createShow } from '../support/show';
-
-async function selectOption(page: Page, name: string | RegExp) {
-  await page.getByRole('radio', { name, exact: true }).tap();
-}
+import { advanceTime, test } from '@/test/support/app';
+import { selectOption } from '@/test/support/navigation';
+import {
+  captureScreen,
+  launchAtFullFrameRate,
+} from '@/test/support/screenshots';
+import { createSampleAsset, createShow } from '@/test/support/show';
 
 test('modulation sheet', async ({ page }) => {
   await launchAtFullFrameRate(page, createShow(createSampleAsset('Vortex')));

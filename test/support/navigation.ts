@@ -24,3 +24,11 @@ export async function openSettingsPage(
 export async function goBack(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Back', exact: true }).tap();
 }
+
+export async function selectOption(page: Page, name: string | RegExp) {
+  await page.getByRole('radio', { name, exact: true }).tap();
+}
+
+export function tapButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name }).tap();
+}

@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 import { FAKE_PEER } from '@/dev/fakes/network/fake-peer-profile';
-import { createChannel, createLayer } from '@/src/libs/channel/layer';
 import { DEFAULT_STREAM_PORT } from '@/src/libs/stream/stream-protocol';
 import type { LaunchState } from './app';
-import { openTab } from './navigation';
+import { createPlayableChannel } from './playables';
 
 export const OWN_ACCESS_CODE = '40719352';
 
@@ -13,7 +12,7 @@ export function createNetworkShow(accessCode: string): LaunchState {
   const config = { peerId, name, host, port: DEFAULT_STREAM_PORT };
   const playable = { id: 'network-input', type: 'network', config } as const;
   return {
-    channels: [createChannel(createLayer({ kind: 'playable', playable }))],
+    channels: [createPlayableChannel(playable)],
     documents: {
       network: {
         accessCode: OWN_ACCESS_CODE,
@@ -21,12 +20,6 @@ export function createNetworkShow(accessCode: string): LaunchState {
       },
     },
   };
-}
-
-export async function openNetworkInputForm(page: Page): Promise<void> {
-  await openTab(page, 'Library');
-  await openTab(page, 'Playables');
-  await page.getByRole('button', { name: /^Network Input/ }).tap();
 }
 
 export async function submitAccessCode(

@@ -8,6 +8,8 @@ import { captureCanvas, getPixel, type Rgb } from './pixels';
 import { getPoint } from './touch';
 
 const FRAME_STEP_MS = 50;
+/** The largest error of one color component in a decoded recording. */
+export const CODEC_TOLERANCE = 16;
 
 export function plugDisplays(
   page: Page,

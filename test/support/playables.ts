@@ -2,9 +2,10 @@ import type { Page } from '@playwright/test';
 import { createChannel, createLayer } from '@/src/libs/channel/layer';
 import type { Channel } from '@/src/types/channel.type';
 import type { Playable } from '@/src/types/playable.type';
-import { advanceTime } from './app';
+import { advanceTime, expect } from './app';
 import { captureMaster } from './master-preview';
 import { openTab } from './navigation';
+import { getPixel } from './pixels';
 
 export function createPlayableChannel(playable: Playable): Channel {
   return createChannel(createLayer({ kind: 'playable', playable }));
@@ -27,4 +28,8 @@ export async function openPlayableForm(
 export async function renderMaster(page: Page) {
   await advanceTime(page, 40, 40);
   return captureMaster(page);
+}
+
+export function pollMasterPixel(page: Page) {
+  return expect.poll(async () => getPixel(await renderMaster(page)));
 }

@@ -1,4 +1,5 @@
 import '@/src/locales/i18n';
+import { addChannel } from '@/src/store/channel.actions';
 import { useAssetStore } from '@/src/store/useAssetStore';
 import { useChannelStore } from '@/src/store/useChannelStore';
 import { useLauncherStore } from '@/src/store/useLauncherStore';
@@ -21,6 +22,11 @@ export function resetShowStores(): void {
   resetStore(useNoticeStore);
   resetStore(useSettingsStore);
   resetStore(useTempoStore);
+}
+
+/** Returns their ids. */
+export function addChannels(channelCount: number): string[] {
+  return Array.from({ length: channelCount }, () => addChannel()!);
 }
 
 export function getChannels() {

@@ -1,20 +1,12 @@
 import { createDeviceSetting } from '@/dev/fakes/core/device-setting';
-import type { FakeGroupFactory } from '@/dev/fakes/fake-group.type';
+import type { FakeGroup } from '@/dev/fakes/fake-group.type';
 import { fakeUdpNetwork } from '@/dev/fakes/midi/fake-udp';
 import type { PurchaseResult } from '@/src/types/billing.type';
 import type { DmxServices } from '@/src/types/dmx.type';
 import { createFakeArtNetNode } from './fake-artnet-node';
-import { createFakeBilling, type FakeBilling } from './fake-billing';
+import { createFakeBilling } from './fake-billing';
 
-interface DmxControls {
-  billing: FakeBilling;
-  node: ReturnType<typeof createFakeArtNetNode>;
-}
-
-export const createDmxFakes: FakeGroupFactory<
-  DmxServices,
-  DmxControls
-> = () => {
+export function createDmxFakes() {
   const billing = createFakeBilling(createDeviceSetting('premium', false));
 
   return {
@@ -46,5 +38,5 @@ export const createDmxFakes: FakeGroupFactory<
         onPress: () => billing.changeEntitlement(false),
       },
     ],
-  };
-};
+  } satisfies FakeGroup<DmxServices>;
+}

@@ -1,18 +1,14 @@
-import type { FakeGroupFactory } from '@/dev/fakes/fake-group.type';
+import type { FakeGroup } from '@/dev/fakes/fake-group.type';
 import { SAMPLE_MEDIA } from '@/dev/media/sample-media';
 import type { LibraryServices } from '@/src/types/library.type';
+import type { CoreFakes } from '../core/core-fakes';
 import { createFakeClipPlayer } from './fake-clip-player';
 import { createFakeDocumentPicker } from './fake-document-picker';
 import { createFakePhotoLibrary } from './fake-photo-library';
 
-type LibraryControls = ReturnType<typeof createFakePhotoLibrary>['controls'];
-
 const SAMPLE_COUNT = String(Object.keys(SAMPLE_MEDIA).length);
 
-export const createLibraryFakes: FakeGroupFactory<
-  LibraryServices,
-  LibraryControls
-> = core => {
+export function createLibraryFakes(core: CoreFakes) {
   const { photoLibrary, controls } = createFakePhotoLibrary(core);
   return {
     services: {
@@ -30,5 +26,5 @@ export const createLibraryFakes: FakeGroupFactory<
         onChange: itemCount => controls.setPhotoCount(Number(itemCount)),
       },
     ],
-  };
-};
+  } satisfies FakeGroup<LibraryServices>;
+}

@@ -1,28 +1,16 @@
-import type {
-  FakeGroupFactory,
-  PanelControl,
-} from '@/dev/fakes/fake-group.type';
+import type { FakeGroup, PanelControl } from '@/dev/fakes/fake-group.type';
 import type { Unsubscribe } from '@/src/types/common.type';
 import type { LocalNetworkAccess } from '@/src/types/discovery.type';
 import type { MidiServices } from '@/src/types/midi.type';
+import type { CoreFakes } from '../core/core-fakes';
 import { fakeDiscovery } from './fake-discovery';
-import {
-  createFakeMidiInput,
-  FAKE_CONTROLLER,
-  type FakeMidiInput,
-} from './fake-midi-input';
+import { createFakeMidiInput, FAKE_CONTROLLER } from './fake-midi-input';
 import { createFakeMidiPeer } from './fake-midi-peer';
 import { fakeUdp, fakeUdpNetwork } from './fake-udp';
 
 const TICKS_PER_BEAT = 24;
 
-interface MidiControls extends Pick<FakeMidiInput, 'setDevices' | 'sendBytes'> {
-  networkPeer: ReturnType<typeof createFakeMidiPeer>;
-  setLocalNetworkAccess(access: LocalNetworkAccess): void;
-  /** Another app on this device binds the UDP port. */
-  occupyPort(port: number): void;
-}
-
+/** Another app on this device binds the UDP port. */
 function occupyPort(port: number): void {
   fakeUdp.openSocket({ port, onBind: () => {}, onDatagram: () => {} });
 }
@@ -42,10 +30,7 @@ function createKnob(
   };
 }
 
-export const createMidiFakes: FakeGroupFactory<
-  MidiServices,
-  MidiControls
-> = core => {
+export function createMidiFakes(core: CoreFakes) {
   const { clock } = core.services;
   const midiInput = createFakeMidiInput(clock);
   const { setDevices, sendBytes } = midiInput;
@@ -117,5 +102,5 @@ export const createMidiFakes: FakeGroupFactory<
         onChange: access => setLocalNetworkAccess(access as LocalNetworkAccess),
       },
     ],
-  };
-};
+  } satisfies FakeGroup<MidiServices>;
+}

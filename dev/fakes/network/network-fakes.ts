@@ -1,5 +1,5 @@
 import type { CoreFakes } from '@/dev/fakes/core/core-fakes';
-import type { PanelControl } from '@/dev/fakes/fake-group.type';
+import type { FakeGroup, PanelControl } from '@/dev/fakes/fake-group.type';
 import { fakeDiscovery, LOCAL_ADDRESS } from '@/dev/fakes/midi/fake-discovery';
 import { DEFAULT_STREAM_PORT } from '@/src/libs/stream/stream-protocol';
 import { startStreamReceiver } from '@/src/libs/stream/stream-receiver';
@@ -126,5 +126,9 @@ export function createNetworkFakes({ services: { clock } }: CoreFakes) {
       onChange: count => ndiControls.setReceiverCount(Number(count)),
     },
   ];
-  return { services, controls, panelControls };
+  return {
+    services,
+    controls,
+    panelControls,
+  } satisfies FakeGroup<NetworkServices>;
 }

@@ -1,5 +1,5 @@
 import type { CoreFakes } from '@/dev/fakes/core/core-fakes';
-import type { PanelControl } from '@/dev/fakes/fake-group.type';
+import type { FakeGroup, PanelControl } from '@/dev/fakes/fake-group.type';
 import { createSignal } from '@/src/libs/events/signal';
 import type { OutputServices, ThermalState } from '@/src/types/output.type';
 import type { DisplayModelName } from './display-models';
@@ -79,5 +79,9 @@ export function createOutputFakes(core: CoreFakes) {
       onPress: fileEncoder.failEncoding,
     },
   ];
-  return { services, controls, panelControls };
+  return {
+    services,
+    controls,
+    panelControls,
+  } satisfies FakeGroup<OutputServices>;
 }

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import type { FakeGroupFactory } from '@/dev/fakes/fake-group.type';
+import type { FakeGroup } from '@/dev/fakes/fake-group.type';
 import { createFrameCanvas } from '@/src/engine/sources/playables/frame-canvas';
 import { createSignal } from '@/src/libs/events/signal';
 import type {
@@ -8,21 +8,12 @@ import type {
   CameraPosition,
   PlayableServices,
 } from '@/src/types/playable.type';
+import type { CoreFakes } from '../core/core-fakes';
 import { drawCameraScene, SCENE_SIZE } from './fake-camera-scene';
 
 const FRAME_INTERVAL_MS = 1000 / 30;
 
-interface PlayableFakeControls {
-  /** Null while no camera runs. */
-  getRunningCamera(): CameraPosition | null;
-  /** Another app takes the camera, which ends the session, or releases it. */
-  setIsCameraBusy(isBusy: boolean): void;
-}
-
-export const createPlayableFakes: FakeGroupFactory<
-  PlayableServices,
-  PlayableFakeControls
-> = ({ services: { clock } }) => {
+export function createPlayableFakes({ services: { clock } }: CoreFakes) {
   const frameCanvas = createFrameCanvas();
   const sessionFailure = createSignal();
   let runningPosition: CameraPosition | null = null;
@@ -72,6 +63,7 @@ export const createPlayableFakes: FakeGroupFactory<
     };
   }
 
+  /** Another app takes the camera, which ends the session, or releases it. */
   function setIsCameraBusy(isBusy: boolean) {
     isCameraBusy = isBusy;
     if (isBusy) {
@@ -92,5 +84,5 @@ export const createPlayableFakes: FakeGroupFactory<
         onChange: value => setIsCameraBusy(value === 'busy'),
       },
     ],
-  };
-};
+  } satisfies FakeGroup<PlayableServices>;
+}

@@ -1,29 +1,15 @@
-import type {
-  FakeGroupFactory,
-  PanelControl,
-} from '@/dev/fakes/fake-group.type';
+import type { FakeGroup, PanelControl } from '@/dev/fakes/fake-group.type';
 import type { SensorServices } from '@/src/types/sensor.type';
 import { MOTION_AXES } from '@/src/types/slider.type';
+import type { CoreFakes } from '../core/core-fakes';
 import {
   createFakeMicrophone,
   MICROPHONE_SIGNALS,
-  type FakeMicrophone,
   type MicrophoneSignal,
 } from './fake-microphone';
-import {
-  createFakeMotionSensor,
-  type FakeMotionSensor,
-} from './fake-motion-sensor';
+import { createFakeMotionSensor } from './fake-motion-sensor';
 
-interface SensorControls {
-  microphone: FakeMicrophone;
-  motionSensor: FakeMotionSensor;
-}
-
-export const createSensorFakes: FakeGroupFactory<
-  SensorServices,
-  SensorControls
-> = core => {
+export function createSensorFakes(core: CoreFakes) {
   const microphone = createFakeMicrophone(core.services.clock);
   const motionSensor = createFakeMotionSensor();
   return {
@@ -61,5 +47,5 @@ export const createSensorFakes: FakeGroupFactory<
         onChange: angleDeg => motionSensor.rotateDevice(axis, angleDeg),
       })),
     ],
-  };
-};
+  } satisfies FakeGroup<SensorServices>;
+}

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useIsForeground } from '@/src/hooks/useIsForeground';
 import { usePermission } from '@/src/hooks/usePermission';
 import { useServices } from '@/src/hooks/useServices';
 import { useCameraStore } from '@/src/store/useCameraStore';
@@ -34,15 +35,10 @@ export function CameraSession({
 }: CameraSessionProps) {
   const { camera, appLifecycle } = useServices();
   const { status: permission, requestPermission } = usePermission('camera');
-  const [isForeground, setIsForeground] = useState(true);
+  const isForeground = useIsForeground();
   const [isAvailable, setIsAvailable] = useState<boolean>();
   const [attemptCount, setAttemptCount] = useState(0);
   const state = getCameraState(permission, isAvailable);
-
-  useEffect(
-    () => appLifecycle.onForegroundChange(setIsForeground),
-    [appLifecycle],
-  );
 
   useEffect(() => {
     if (permission === 'undetermined') {

@@ -9,7 +9,7 @@ import { wrap } from '@/src/libs/math/wrap';
 import { BEATS_PER_BAR } from '@/src/libs/tempo/beat-clock';
 import colors from '@/src/libs/theme/colors.json';
 
-const BEAT_INDEXES = Array.from({ length: BEATS_PER_BAR }, (_, index) => index);
+const BEAT_INDICES = Array.from({ length: BEATS_PER_BAR }, (_, index) => index);
 
 interface BeatDotProps {
   index: number;
@@ -38,7 +38,7 @@ export function BeatDots({ dotSize }: { dotSize: number }) {
   );
   return (
     <View aria-hidden className="flex-row" style={{ gap: dotSize / 2 }}>
-      {BEAT_INDEXES.map(index => (
+      {BEAT_INDICES.map(index => (
         <BeatDot
           key={index}
           index={index}

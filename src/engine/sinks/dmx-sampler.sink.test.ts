@@ -11,7 +11,7 @@ const SIZE = { width: 256, height: 144 };
 const RED: Rgb = [200, 0, 0];
 const BLUE: Rgb = [0, 0, 100];
 
-async function createSetup(
+async function createHarness(
   getColor: (x: number, y: number) => Rgb,
   readsPixels = true,
 ) {
@@ -32,7 +32,7 @@ async function createSetup(
 }
 
 it('puts the top left of the output in the first cell', async () => {
-  const { getCell } = await createSetup((x, y) =>
+  const { getCell } = await createHarness((x, y) =>
     x < 0.5 && y < 0.5 ? RED : BLUE,
   );
 
@@ -44,7 +44,7 @@ it('puts the top left of the output in the first cell', async () => {
 });
 
 it('averages detail that is finer than a cell', async () => {
-  const { getCell } = await createSetup(x =>
+  const { getCell } = await createHarness(x =>
     Math.floor(x * SIZE.width) % 8 < 2 ? RED : BLUE,
   );
 
@@ -52,7 +52,7 @@ it('averages detail that is finer than a cell', async () => {
 });
 
 it('reads black and a master level of 0 during a blackout', async () => {
-  const { harness, samples, getCell } = await createSetup(() => RED);
+  const { harness, samples, getCell } = await createHarness(() => RED);
 
   harness.updateScene({ isBlackout: true });
   await harness.advanceFrames();
@@ -62,7 +62,7 @@ it('reads black and a master level of 0 during a blackout', async () => {
 });
 
 it('reads a change that arrived in a frame that it skipped', async () => {
-  const { harness, getCell } = await createSetup(() => RED);
+  const { harness, getCell } = await createHarness(() => RED);
   expect(getCell(0, 0)).toEqual(RED);
   harness.updateScene({ fps: 60, isBlackout: true });
 
@@ -72,7 +72,7 @@ it('reads a change that arrived in a frame that it skipped', async () => {
 });
 
 it('samples every second frame at 60 fps', async () => {
-  const { harness, samples } = await createSetup(() => RED);
+  const { harness, samples } = await createHarness(() => RED);
   harness.updateScene({ fps: 60 });
   await harness.advanceFrames(4);
   samples.length = 0;
@@ -83,7 +83,7 @@ it('samples every second frame at 60 fps', async () => {
 });
 
 it('reports modulated fixture sliders without reading pixels', async () => {
-  const { harness, samples, getCell } = await createSetup(() => RED, false);
+  const { harness, samples, getCell } = await createHarness(() => RED, false);
   const slider = { ...createSlider(LEVEL_SPEC), modulation: createSineLfo(1) };
 
   harness.engine.setAuxiliarySliders({ 'fixture/red': slider });

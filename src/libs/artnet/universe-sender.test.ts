@@ -5,7 +5,7 @@ import {
   MIN_SEND_INTERVAL_MS,
 } from './universe-sender';
 
-function createSetup() {
+function createHarness() {
   const clock = createFakeClock();
   const packets: { timeMs: number; sequence: number; value: number }[] = [];
   const sender = createUniverseSender(clock, packet =>
@@ -27,7 +27,7 @@ function createSetup() {
 }
 
 it('sends a change at once and an equal frame not at all', () => {
-  const { packets, writeValues } = createSetup();
+  const { packets, writeValues } = createHarness();
 
   writeValues([1, 1, 2], 100);
 
@@ -35,7 +35,7 @@ it('sends a change at once and an equal frame not at all', () => {
 });
 
 it('sends 40 packets per second when frames change faster', () => {
-  const { packets, writeValues } = createSetup();
+  const { packets, writeValues } = createHarness();
 
   writeValues([...Array(200).keys()], 5);
 
@@ -43,7 +43,7 @@ it('sends 40 packets per second when frames change faster', () => {
 });
 
 it('sends the last of a burst of changes', () => {
-  const { clock, packets, writeValues } = createSetup();
+  const { clock, packets, writeValues } = createHarness();
 
   writeValues([1, 2, 3], 1);
   clock.advanceTime(MIN_SEND_INTERVAL_MS);
@@ -52,7 +52,7 @@ it('sends the last of a burst of changes', () => {
 });
 
 it('repeats an unchanged universe when no frame arrives', () => {
-  const { packets, writeValues } = createSetup();
+  const { packets, writeValues } = createHarness();
 
   writeValues([7], 2 * KEEP_ALIVE_INTERVAL_MS);
 
@@ -60,7 +60,7 @@ it('repeats an unchanged universe when no frame arrives', () => {
 });
 
 it('wraps the sequence from 255 to 1', () => {
-  const { packets, writeValues } = createSetup();
+  const { packets, writeValues } = createHarness();
 
   writeValues([...Array(256).keys()], MIN_SEND_INTERVAL_MS);
 
@@ -68,7 +68,7 @@ it('wraps the sequence from 255 to 1', () => {
 });
 
 it('sends zeros once to a universe that has lost its last fixture', () => {
-  const { clock, packets, sender, writeValues } = createSetup();
+  const { clock, packets, sender, writeValues } = createHarness();
   writeValues([7], 100);
 
   sender.writeUniverses(new Map());

@@ -9,13 +9,18 @@ export function createPowerSpectrum(
   const pointCount = size / 2;
   const createTable = (length: number, getValue: (index: number) => number) =>
     new Float64Array(length).map((_, index) => getValue(index));
-  const cosines = createTable(size, i => Math.cos((2 * Math.PI * i) / size));
-  const sines = createTable(size, i => -Math.sin((2 * Math.PI * i) / size));
+  const cosines = createTable(size, index =>
+    Math.cos((2 * Math.PI * index) / size),
+  );
+  const sines = createTable(
+    size,
+    index => -Math.sin((2 * Math.PI * index) / size),
+  );
   const window = cosines.map(cosine => (1 - cosine) / size);
-  const reversedIndexes = new Uint16Array(pointCount);
+  const reversedIndices = new Uint16Array(pointCount);
   for (let index = 1; index < pointCount; index++) {
-    reversedIndexes[index] =
-      (reversedIndexes[index >> 1] >> 1) | (index & 1 ? pointCount >> 1 : 0);
+    reversedIndices[index] =
+      (reversedIndices[index >> 1] >> 1) | (index & 1 ? pointCount >> 1 : 0);
   }
   const real = new Float64Array(pointCount);
   const imag = new Float64Array(pointCount);
@@ -41,7 +46,7 @@ export function createPowerSpectrum(
 
   return frame => {
     for (let index = 0; index < pointCount; index++) {
-      const target = reversedIndexes[index];
+      const target = reversedIndices[index];
       real[target] = frame[2 * index] * window[2 * index];
       imag[target] = frame[2 * index + 1] * window[2 * index + 1];
     }

@@ -1,3 +1,4 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import fc from 'fast-check';
 import type { SyncRecords, SyncState } from '@/src/types/launcher-sync.type';
 import type { LauncherItem } from '@/src/types/launcher.type';
@@ -134,7 +135,7 @@ it('stays pending while the cloud is slow', async () => {
   phone.addItem('a');
 
   phone.syncItems();
-  await new Promise(setImmediate);
+  await flushPromises();
 
   expect([phone.state.syncState, phone.state.records.a.syncState]).toEqual([
     'pending',
@@ -213,7 +214,7 @@ it('converges after random edits, deletions and failures on two devices', async 
           applyAction(devices[deviceIndex]);
           await Promise.resolve();
         }
-        await new Promise(setImmediate);
+        await flushPromises();
 
         await syncDevices(devices);
 

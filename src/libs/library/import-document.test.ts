@@ -1,7 +1,7 @@
 import { MediaError } from '@/src/types/media.type';
 import { importDocument } from './import-document';
 
-function createFixture() {
+function createHarness() {
   const storedPaths = new Set<string>();
   const services = {
     documentPicker: {
@@ -30,7 +30,7 @@ function createFixture() {
 }
 
 it('takes the kind from the content, not from the extension', async () => {
-  const { importFile } = createFixture();
+  const { importFile } = createHarness();
 
   const result = await importFile('Intro.jpg');
 
@@ -40,7 +40,7 @@ it('takes the kind from the content, not from the extension', async () => {
 it.each(['Intro.MP4', '../../show.json/..', 'a%20b#?.x y', ''])(
   'stores %p under a generated path that is relative to app storage',
   async name => {
-    const { importFile, storedPaths } = createFixture();
+    const { importFile, storedPaths } = createHarness();
 
     await importFile(name);
 
@@ -51,7 +51,7 @@ it.each(['Intro.MP4', '../../show.json/..', 'a%20b#?.x y', ''])(
 );
 
 it('keeps two files of one name apart', async () => {
-  const { importFile, storedPaths } = createFixture();
+  const { importFile, storedPaths } = createHarness();
 
   await importFile('Intro.mp4');
   await importFile('Intro.mp4');
@@ -60,7 +60,7 @@ it('keeps two files of one name apart', async () => {
 });
 
 it('reports the cause for an unreadable file and leaves no copy', async () => {
-  const { importFile, services, storedPaths } = createFixture();
+  const { importFile, services, storedPaths } = createHarness();
   services.mediaDecoder.probeMedia.mockRejectedValue(
     new MediaError('corruptFile', 'The moov box is missing'),
   );
@@ -72,7 +72,7 @@ it('reports the cause for an unreadable file and leaves no copy', async () => {
 });
 
 it('removes a partial copy', async () => {
-  const { importFile, services, storedPaths } = createFixture();
+  const { importFile, services, storedPaths } = createHarness();
   services.documentPicker.copyDocument.mockImplementation(async (_, path) => {
     storedPaths.add(path);
     throw new Error('ENOSPC');
@@ -85,7 +85,7 @@ it('removes a partial copy', async () => {
 });
 
 it('reports the cause when the copy cannot be deleted either', async () => {
-  const { importFile, services } = createFixture();
+  const { importFile, services } = createHarness();
   services.documentPicker.copyDocument.mockRejectedValue(new Error('EIO'));
   services.files.deleteFile = () => Promise.reject(new Error('EIO'));
 

@@ -17,7 +17,7 @@ function createItem(uri: string): PhotoItem {
 }
 
 /** The cursor is an offset, as on Android. */
-function createFixture(itemCount: number) {
+function createHarness(itemCount: number) {
   const library = Array.from({ length: itemCount }, (_, index) =>
     createItem(`photo-${index}`),
   );
@@ -38,7 +38,7 @@ function createFixture(itemCount: number) {
 }
 
 it('reads one page of a 20,000 item library at first', async () => {
-  const { pager, getList } = createFixture(20_000);
+  const { pager, getList } = createHarness(20_000);
 
   await pager.refreshItems();
 
@@ -46,7 +46,7 @@ it('reads one page of a 20,000 item library at first', async () => {
 });
 
 it('requests a page once when the end is reached twice', async () => {
-  const { pager, listPhotos } = createFixture(20_000);
+  const { pager, listPhotos } = createHarness(20_000);
   await pager.refreshItems();
 
   await Promise.all([pager.loadNextPage(), pager.loadNextPage()]);
@@ -55,7 +55,7 @@ it('requests a page once when the end is reached twice', async () => {
 });
 
 it('requests nothing after the last page', async () => {
-  const { pager, listPhotos } = createFixture(3);
+  const { pager, listPhotos } = createHarness(3);
   await pager.refreshItems();
 
   await pager.loadNextPage();
@@ -64,7 +64,7 @@ it('requests nothing after the last page', async () => {
 });
 
 it('lists an item once when a new photo shifts the pages', async () => {
-  const { library, pager, getList } = createFixture(PHOTO_PAGE_SIZE + 1);
+  const { library, pager, getList } = createHarness(PHOTO_PAGE_SIZE + 1);
   await pager.refreshItems();
   library.unshift(createItem('new'));
 
@@ -74,7 +74,7 @@ it('lists an item once when a new photo shifts the pages', async () => {
 });
 
 it('keeps the length of the list through a refresh', async () => {
-  const { library, pager, getList } = createFixture(20_000);
+  const { library, pager, getList } = createHarness(20_000);
   await pager.refreshItems();
   await pager.loadNextPage();
   library.unshift(createItem('new'));
@@ -85,7 +85,7 @@ it('keeps the length of the list through a refresh', async () => {
 });
 
 it('discards a page that a refresh has superseded', async () => {
-  const { pager, getList } = createFixture(20_000);
+  const { pager, getList } = createHarness(20_000);
   await pager.refreshItems();
 
   await Promise.all([pager.loadNextPage(), pager.refreshItems()]);
@@ -94,7 +94,7 @@ it('discards a page that a refresh has superseded', async () => {
 });
 
 it('keeps its items when a page fails', async () => {
-  const { library, listPhotos, pager, getList } = createFixture(20_000);
+  const { library, listPhotos, pager, getList } = createHarness(20_000);
   await pager.refreshItems();
   listPhotos.mockRejectedValueOnce(new Error('The query failed'));
 

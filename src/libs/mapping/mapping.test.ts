@@ -65,16 +65,16 @@ describe('homography', () => {
   it('puts the centre of the mix where the diagonals cross', () => {
     fc.assert(
       fc.property(draggedQuadArbitrary, quad => {
-        const centre = projectPoint(computeHomography(quad), {
+        const center = projectPoint(computeHomography(quad), {
           x: 0.5,
           y: 0.5,
         });
 
-        expect(computeSignedDistance(centre, quad[0], quad[2])).toBeCloseTo(
+        expect(computeSignedDistance(center, quad[0], quad[2])).toBeCloseTo(
           0,
           6,
         );
-        expect(computeSignedDistance(centre, quad[1], quad[3])).toBeCloseTo(
+        expect(computeSignedDistance(center, quad[1], quad[3])).toBeCloseTo(
           0,
           6,
         );

@@ -7,7 +7,7 @@ const DEVICES = [
   { id: 'mixer', name: 'Mixer' },
 ];
 
-function createSetup() {
+function createHarness() {
   const clock = createFakeClock();
   const input = createFakeMidiInput(clock);
   input.setDevices(DEVICES);
@@ -20,7 +20,7 @@ function createSetup() {
 }
 
 it('keeps the split messages of two devices apart', () => {
-  const { input, onControlChange } = createSetup();
+  const { input, onControlChange } = createHarness();
 
   input.sendBytes([0xb0, 20], 'pads');
   input.sendBytes([0xb1, 30], 'mixer');
@@ -32,7 +32,7 @@ it('keeps the split messages of two devices apart', () => {
 });
 
 it('discards the partial message of an unplugged device', () => {
-  const { input, onControlChange } = createSetup();
+  const { input, onControlChange } = createHarness();
   input.sendBytes([0xb0, 20], 'pads');
 
   input.setDevices([]);
@@ -43,7 +43,7 @@ it('discards the partial message of an unplugged device', () => {
 });
 
 it('ignores a second clock while the first one runs', () => {
-  const { input, onClock } = createSetup();
+  const { input, onClock } = createHarness();
 
   input.sendBytes([0xf8], 'pads');
   input.sendBytes([0xfa], 'mixer');
@@ -52,7 +52,7 @@ it('ignores a second clock while the first one runs', () => {
 });
 
 it('follows the second clock after the first one falls silent', () => {
-  const { clock, input, onClock } = createSetup();
+  const { clock, input, onClock } = createHarness();
   input.sendBytes([0xf8], 'pads');
 
   clock.advanceTime(CLOCK_SOURCE_TIMEOUT_MS + 1);

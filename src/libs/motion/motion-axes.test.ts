@@ -14,12 +14,12 @@ it.each([
   ['roll', createRotation('y', 30)],
   ['yaw', createRotation('z', -45)],
 ])('moves only %s for a rotation about its axis', (axis, orientation) => {
-  const centre = expect.closeTo(0.5);
+  const center = expect.closeTo(0.5);
 
   expect(computeMotionAxes(orientation, FLAT)).toEqual({
-    pitch: centre,
-    roll: centre,
-    yaw: centre,
+    pitch: center,
+    roll: center,
+    yaw: center,
     [axis]: expect.closeTo(0.75),
   });
 });

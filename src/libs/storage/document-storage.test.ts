@@ -1,3 +1,4 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import fc from 'fast-check';
 import { createFakeClock } from '@/dev/fakes/core/fake-clock';
 import { serializeChannels } from '@/src/libs/channel/channel-records';
@@ -27,7 +28,7 @@ async function launchWithValues(values: Record<string, string>) {
   });
   async function advanceTime(durationMs: number) {
     clock.advanceTime(durationMs);
-    await new Promise(setImmediate);
+    await flushPromises();
   }
   return { documents, writeValue, onSaveError, advanceTime };
 }

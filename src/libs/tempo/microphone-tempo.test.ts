@@ -11,7 +11,9 @@ const BURST_LENGTH = 4 * BUFFER_LENGTH;
 it('dates the beat within 30 ms when buffers arrive in late bursts', () => {
   const clock = createFakeClock();
   const estimates: TempoEstimate[] = [];
-  const processBuffer = createMicrophoneTempo(clock, e => estimates.push(e));
+  const processBuffer = createMicrophoneTempo(clock, estimate =>
+    estimates.push(estimate),
+  );
   const drums = createDrums(DRUM_PATTERNS.house, 120, 8, SAMPLE_RATE);
 
   for (let start = 0; start < drums.length; start += BUFFER_LENGTH) {

@@ -35,7 +35,7 @@ export function estimateSwitcherTempo(
   const intervalsMs = switchTimesMs
     .slice(1)
     .map((timeMs, index) => timeMs - switchTimesMs[index]);
-  const medianMs = [...intervalsMs].sort((a, b) => a - b)[
+  const medianMs = [...intervalsMs].sort((first, second) => first - second)[
     intervalsMs.length >> 1
   ];
   const octave = Math.ceil(Math.log2((medianMs * OCTAVE_START_BPM) / 60_000));

@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { createFakeAppLifecycle } from '@/dev/fakes/core/fake-app-lifecycle';
 import { createFakeClock } from '@/dev/fakes/core/fake-clock';
 import { createFakeDiscovery } from '@/dev/fakes/midi/fake-discovery';
@@ -15,7 +15,7 @@ async function startWatching(access: LocalNetworkAccess) {
   const listener = jest.fn();
   discovery.setLocalNetworkAccess(access);
   watchLocalNetworkAccess({ appLifecycle, clock, discovery }, listener);
-  await setImmediate();
+  await flushPromises();
   return { clock, discovery, setIsForeground, listener };
 }
 
@@ -24,7 +24,7 @@ it('reports a denial that comes after the first check timed out', async () => {
 
   discovery.setLocalNetworkAccess('denied');
   clock.advanceTime(RECHECK_DELAY_MS);
-  await setImmediate();
+  await flushPromises();
 
   expect(listener).toHaveBeenLastCalledWith('denied');
 });
@@ -35,7 +35,7 @@ it('reports access that was granted in the system settings', async () => {
 
   discovery.setLocalNetworkAccess('granted');
   setIsForeground(true);
-  await setImmediate();
+  await flushPromises();
 
   expect(listener).toHaveBeenLastCalledWith('granted');
 });

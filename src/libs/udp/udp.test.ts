@@ -1,11 +1,11 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { EventEmitter } from 'node:events';
-import { setImmediate } from 'node:timers/promises';
 import { createFakeClock } from '@/dev/fakes/core/fake-clock';
 import { CLOSE_DELAY_MS, createUdp } from './udp';
 
 const DESTINATION = { address: '192.0.2.1', port: 6454 };
 
-function createSetup() {
+function createHarness() {
   const clock = createFakeClock();
   const createDatagramSocket = () =>
     Object.assign(new EventEmitter(), {
@@ -28,10 +28,10 @@ function createSetup() {
       onBind,
       onDatagram: jest.fn(),
     });
-    await setImmediate();
+    await flushPromises();
     if (bindEvent) {
       native.emit(bindEvent);
-      await setImmediate();
+      await flushPromises();
     }
     return { native, socket, onBind };
   }
@@ -39,7 +39,7 @@ function createSetup() {
 }
 
 it('drops a datagram that is sent before the socket is bound', async () => {
-  const { native, socket } = await createSetup().openSocket();
+  const { native, socket } = await createHarness().openSocket();
 
   socket.sendDatagram(Uint8Array.of(1), DESTINATION);
 
@@ -47,13 +47,13 @@ it('drops a datagram that is sent before the socket is bound', async () => {
 });
 
 it('reports a failed bind', async () => {
-  const { onBind } = await createSetup().openSocket('error');
+  const { onBind } = await createHarness().openSocket('error');
 
   expect(onBind.mock.calls).toEqual([[false]]);
 });
 
 it('still sends after the socket refuses broadcast', async () => {
-  const { native, socket } = await createSetup().openSocket('listening');
+  const { native, socket } = await createHarness().openSocket('listening');
 
   native.emit('error', new Error('setBroadcast failed'));
   socket.sendDatagram(Uint8Array.of(1), DESTINATION);
@@ -62,16 +62,16 @@ it('still sends after the socket refuses broadcast', async () => {
 });
 
 it('binds a port again only after its previous socket has closed', async () => {
-  const { clock, openSocket } = createSetup();
+  const { clock, openSocket } = createHarness();
   const first = await openSocket('listening');
   first.socket.close();
   const second = await openSocket();
   clock.advanceTime(CLOSE_DELAY_MS);
-  await setImmediate();
+  await flushPromises();
   expect(second.native.bind).not.toHaveBeenCalled();
 
   first.native.emit('close');
-  await setImmediate();
+  await flushPromises();
 
   expect(second.native.bind).toHaveBeenCalledWith(6454);
 });

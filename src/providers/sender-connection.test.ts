@@ -1,3 +1,4 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import '@/src/locales/i18n';
 import { createFakeDiscovery } from '@/dev/fakes/midi/fake-discovery';
 import { setAccessCode, useNetworkStore } from '@/src/store/useNetworkStore';
@@ -46,7 +47,7 @@ async function startWithViewer(startEncoding = startWorkingEncoding) {
 
   async function advanceTime(durationMs: number): Promise<void> {
     clock.advanceTime(durationMs);
-    await new Promise(setImmediate);
+    await flushPromises();
   }
   await advanceTime(0);
   return { receiver, sinkHeights, advanceTime };

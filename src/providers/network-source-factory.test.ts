@@ -1,3 +1,4 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { createFakeAppLifecycle } from '@/dev/fakes/core/fake-app-lifecycle';
 import { RECONNECT_INTERVAL_MS } from '@/src/libs/stream/stream-protocol';
 import {
@@ -65,7 +66,7 @@ function openSource(codecOverrides: Partial<StreamCodec> = {}) {
 
   async function advanceTime(durationMs: number): Promise<void> {
     fixture.clock.advanceTime(durationMs);
-    await new Promise(setImmediate);
+    await flushPromises();
   }
   return {
     ...fixture,
@@ -80,7 +81,7 @@ function openSource(codecOverrides: Partial<StreamCodec> = {}) {
 
 const LIVE = { source: createVideoSource, status: { state: 'ready' } };
 
-function showsBlack(status: SourceStatus) {
+function createBlackLayer(status: SourceStatus) {
   return { source: createBlackSource, status };
 }
 
@@ -112,7 +113,7 @@ it('shows black and releases the decoder when the sender goes silent', async () 
   network.setIsReachable(SENDER_ENDPOINT.host, false);
   await advanceTime(2000);
 
-  expect(layer).toEqual(showsBlack({ state: 'reconnecting' }));
+  expect(layer).toEqual(createBlackLayer({ state: 'reconnecting' }));
   expect(decoders.size).toBe(0);
 });
 
@@ -134,7 +135,7 @@ it('asks for a code that this device does not have', () => {
 
   const { layer } = openSource();
 
-  expect(layer).toEqual(showsBlack({ state: 'accessCodeRejected' }));
+  expect(layer).toEqual(createBlackLayer({ state: 'accessCodeRejected' }));
 });
 
 it('connects as soon as a rejected code is corrected', async () => {
@@ -168,7 +169,7 @@ it('fails when the device has no decoder to give', async () => {
   await advanceTime(100);
 
   expect(layer).toEqual(
-    showsBlack({ state: 'failed', cause: 'decoderUnavailable' }),
+    createBlackLayer({ state: 'failed', cause: 'decoderUnavailable' }),
   );
 });
 
