@@ -25,7 +25,7 @@ export function usePermission(name: PermissionName): Permission {
       setPermissionStatus(name, await permissions.checkPermission(name));
     }
     refreshStatus();
-    return appLifecycle.onResume?.(refreshStatus);
+    return appLifecycle.onResume(refreshStatus);
   }, [appLifecycle, name, permissions]);
 
   const requestPermission = useCallback(async () => {

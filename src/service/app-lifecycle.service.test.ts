@@ -29,7 +29,7 @@ function observeLifecycle(platform: 'ios' | 'android') {
   const onForegroundChange = jest.fn();
   const onResume = jest.fn();
   lifecycle.onForegroundChange(onForegroundChange);
-  lifecycle.onResume?.(onResume);
+  lifecycle.onResume(onResume);
   return { onForegroundChange, onResume };
 }
 

@@ -59,7 +59,7 @@ export function createPhotoLibrary(appLifecycle: AppLifecycle): PhotoLibrary {
         return () => subscription.remove();
       }
       // Android has no change event, and other apps change the library while this one is in the background.
-      return appLifecycle.onResume?.(listener) ?? (() => {});
+      return appLifecycle.onResume(listener);
     },
 
     async selectAccessiblePhotos() {

@@ -49,7 +49,7 @@ export interface AppLifecycle {
   /** A system dialog over the app is not the background. On Android, neither is any time while the external output shows. */
   onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe;
   /** The user is back in the app, also when it never left the foreground. */
-  onResume?(listener: () => void): Unsubscribe;
+  onResume(listener: () => void): Unsubscribe;
 }
 
 export interface Haptics {

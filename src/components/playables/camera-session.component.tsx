@@ -61,10 +61,10 @@ export function CameraSession({
       setAttemptCount(count => count + 1);
     }
     const stopRequests = useCameraStore.subscribe(replaceSession);
-    const stopLifecycle = appLifecycle.onResume?.(replaceSession);
+    const stopLifecycle = appLifecycle.onResume(replaceSession);
     return () => {
       stopRequests();
-      stopLifecycle?.();
+      stopLifecycle();
     };
   }, [appLifecycle, isAvailable]);
 
