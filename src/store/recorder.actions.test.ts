@@ -106,7 +106,7 @@ describe('starting', () => {
     expect(useRecordingStore.getState()).toEqual(
       useRecordingStore.getInitialState(),
     );
-    expect(getNotice()?.message).toContain("Couldn't start");
+    expect(getNotice()?.message).toContain('Couldn’t start');
   });
 });
 

@@ -35,7 +35,7 @@ test('DMX stays locked after a cancelled, failed or pending purchase, until the 
 
   for (const [result, expectedText] of [
     ['cancelled', 'Purchase cancelled'],
-    ['failed', "The purchase didn't go through"],
+    ['failed', 'The purchase didn’t go through'],
     ['pending', 'Waiting for approval'],
   ] as const) {
     await page.evaluate(

@@ -60,7 +60,7 @@ test('an effect can be bypassed, deleted and restored', async ({ page }) => {
 
   await page.getByRole('button', { name: /^Invert, / }).tap();
   await page.getByRole('button', { name: 'Delete Invert' }).tap();
-  await expect(page.getByText('Invert deleted')).toBeVisible();
+  await expect(page.getByText('Deleted “Invert”')).toBeVisible();
   await pollMasterPixel(page).toEqual(RED);
 
   await page.getByRole('button', { name: 'Undo' }).first().tap();

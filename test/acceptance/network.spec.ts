@@ -132,7 +132,7 @@ test('a typed address needs the right code once, which stays out of the show', a
   await openPlayableForm(page, 'Network Input');
   await page.getByRole('textbox', { name: 'Address' }).fill(FAKE_PEER.host);
   await submitAccessCode(page, '00000000');
-  await expect(page.getByText(/isn't this sender's code/)).toBeVisible();
+  await expect(page.getByText(/isn’t this sender’s code/)).toBeVisible();
 
   await submitAccessCode(page, FAKE_PEER.accessCode);
   await expectMasterColor(page, FAKE_PEER.centerColor);

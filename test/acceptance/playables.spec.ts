@@ -106,9 +106,9 @@ test('the camera follows its channel, the foreground and other apps', async ({
   await pollRunningCamera(page).toBe('front');
 
   await page.evaluate(() => window.preview.playable.setIsCameraBusy(true));
-  await expect(page.getByText("The camera isn't available")).toBeVisible();
+  await expect(page.getByText('The camera isn’t available')).toBeVisible();
   await page.evaluate(() => window.preview.playable.setIsCameraBusy(false));
-  await page.getByRole('button', { name: 'Try again' }).tap();
+  await page.getByRole('button', { name: 'Retry' }).tap();
   await pollRunningCamera(page).toBe('front');
 
   await openPlayables(page);
@@ -131,7 +131,7 @@ test('a lost camera restarts on a return to an app that stayed in the foreground
   });
   await advanceTime(page, 0);
   await page.evaluate(() => window.preview.playable.setIsCameraBusy(true));
-  await expect(page.getByText("The camera isn't available")).toBeVisible();
+  await expect(page.getByText('The camera isn’t available')).toBeVisible();
   await page.evaluate(() => window.preview.playable.setIsCameraBusy(false));
 
   await page.evaluate(() => window.preview.device.resumeApp());

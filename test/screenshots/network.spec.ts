@@ -53,7 +53,7 @@ test('Network Input', async ({ page }) => {
 
   await page.getByRole('radio', { name: FAKE_PEER.name }).tap();
   await submitAccessCode(page, '00000000');
-  await page.getByText(/isn't this sender's code/).waitFor();
+  await page.getByText(/isn’t this sender’s code/).waitFor();
   await captureScreen(page, 'network-form-wrong-code');
 
   await page.evaluate(() => window.preview.network.peer.turnOff());

@@ -105,6 +105,17 @@ test('recording and show health', async ({ page }) => {
   await captureScreen(page, 'recordings-player');
   await page.getByRole('button', { name: 'Delete' }).tap();
   await captureScreen(page, 'recordings-delete');
+
+  await page.getByRole('button', { name: 'Cancel' }).tap();
+  await page.evaluate(async () => {
+    const { files } = window.preview;
+    for (const path of await files.listPaths()) {
+      await files.writeFile(files.getUri(path), new Blob(['damaged']));
+    }
+  });
+  await page.getByRole('button', { name: 'Close' }).tap();
+  await page.getByRole('button', { name: '720p' }).first().tap();
+  await captureScreen(page, 'recordings-player-failed');
 });
 
 test('4K without its display', async ({ page }) => {

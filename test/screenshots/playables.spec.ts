@@ -56,6 +56,10 @@ test('camera states', async ({ page }) => {
   });
   await captureScreen(page, 'camera-displaced');
 
+  await page.getByRole('button', { name: 'Channel 2,' }).tap();
+  await page.evaluate(() => window.preview.playable.setIsCameraBusy(true));
+  await captureScreen(page, 'camera-busy');
+
   await page.evaluate(() =>
     window.preview.permissions.changePermission('camera', 'denied'),
   );

@@ -57,6 +57,8 @@ test('tempo tools and Auto-BPM', async ({ page }) => {
   await captureScreen(page, 'tempo-entry-error');
   await page.getByRole('button', { name: 'Close' }).tap();
   await page.getByRole('button', { name: /^Auto-BPM/ }).tap();
+  await selectOption(page, /^MIDI clock/);
+  await captureScreen(page, 'auto-bpm-waiting');
   await selectOption(page, /^Microphone/);
   await advanceTime(page, 6000, 500);
   await captureScreen(page, 'auto-bpm-locked');

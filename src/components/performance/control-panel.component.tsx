@@ -23,7 +23,7 @@ function AddSlotBar({ children }: PropsWithChildren) {
   const { t } = useTranslation('performance');
   const { cost, limit } = useComputeBudget();
   return (
-    <View className="flex-row items-center gap-3 border-t border-surface-raised px-4 py-1.5">
+    <View className="flex-row items-center gap-2 border-t border-surface-raised py-1.5 pl-4 pr-3">
       <Button
         variant={cost + CHANNEL_COST > limit ? 'muted' : 'outline'}
         icon="plus"

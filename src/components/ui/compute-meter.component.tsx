@@ -14,6 +14,8 @@ export function ComputeMeter({ className = '' }: { className?: string }) {
   return (
     <View className={`gap-1.5 ${className}`}>
       <Text
+        numberOfLines={1}
+        adjustsFontSizeToFit
         className={`text-xs ${isNearlyFull ? 'text-warning' : 'text-typography-muted'}`}
         style={TABULAR_DIGITS}
       >
