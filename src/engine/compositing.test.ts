@@ -1,18 +1,17 @@
 import { createEngineHarness } from '@/test/support/engine/engine-harness';
 import { createSineLfo, withSliders } from '@/test/support/engine/layers';
+import { expectColor, getQuadrantColor } from '@/test/support/engine/pictures';
+import { createChannel } from '@/src/libs/channel/layer';
+import { BLEND_MODES, type BlendMode } from '@/src/types/channel.type';
 import {
   BLACK,
   BLUE,
-  expectColor,
   getPixel,
-  getQuadrantColor,
   GREEN,
   RED,
   WHITE,
   type Rgb,
-} from '@/test/support/engine/pictures';
-import { createChannel } from '@/src/libs/channel/layer';
-import { BLEND_MODES, type BlendMode } from '@/src/types/channel.type';
+} from '@/test/support/pixels';
 
 /** On components 0..1. `alpha` is the source's alpha times the channel's opacity. */
 function computeBlend(

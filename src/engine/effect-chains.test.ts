@@ -3,18 +3,18 @@ import {
   type EngineHarness,
 } from '@/test/support/engine/engine-harness';
 import { createCatalogEffect, withEffects } from '@/test/support/engine/layers';
+import { expectColor } from '@/test/support/engine/pictures';
+import { createEffect, createLayer } from '@/src/libs/channel/layer';
+import type { Layer } from '@/src/types/channel.type';
+import type { EffectDefinition } from '@/src/types/effect-definition.type';
 import {
   BLACK,
   BLUE,
-  expectColor,
   getPixel,
   GREEN,
   RED,
   WHITE,
-} from '@/test/support/engine/pictures';
-import { createEffect, createLayer } from '@/src/libs/channel/layer';
-import type { Layer } from '@/src/types/channel.type';
-import type { EffectDefinition } from '@/src/types/effect-definition.type';
+} from '@/test/support/pixels';
 
 function defineShaderEffect(
   type: string,

@@ -7,15 +7,10 @@ import {
   createGeneratorLayer,
   withEffects,
 } from '@/test/support/engine/layers';
-import {
-  BLACK,
-  getMaxDifference,
-  getPixel,
-  RED,
-  WHITE,
-} from '@/test/support/engine/pictures';
+import { getMaxDifference } from '@/test/support/engine/pictures';
 import { createChannel } from '@/src/libs/channel/layer';
 import type { Layer } from '@/src/types/channel.type';
+import { BLACK, getPixel, RED, WHITE } from '@/test/support/pixels';
 
 const HOUR_MS = 3_600_000;
 

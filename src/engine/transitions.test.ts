@@ -8,15 +8,10 @@ import {
   withEffects,
   withSliders,
 } from '@/test/support/engine/layers';
-import {
-  BLUE,
-  expectColor,
-  getPixel,
-  GREEN,
-  RED,
-} from '@/test/support/engine/pictures';
+import { expectColor } from '@/test/support/engine/pictures';
 import { createChannel, createLayer } from '@/src/libs/channel/layer';
 import type { Cue, Layer, TransitionType } from '@/src/types/channel.type';
+import { BLUE, getPixel, GREEN, RED } from '@/test/support/pixels';
 
 const START: Cue['start'] = { unit: 'time', timeMs: 1000 };
 const STEP_MS = 100;

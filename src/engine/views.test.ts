@@ -8,14 +8,7 @@ import {
   withEffects,
   withSliders,
 } from '@/test/support/engine/layers';
-import {
-  BLUE,
-  expectColor,
-  getPixel,
-  readPicture,
-  RED,
-  type Rgb,
-} from '@/test/support/engine/pictures';
+import { expectColor, readPicture } from '@/test/support/engine/pictures';
 import { Skia, viewPictures } from '@/test/support/engine/skia-runtime';
 import { markHostObject } from '@/test/support/engine/ui-runtime';
 import { createChannel, createLayer } from '@/src/libs/channel/layer';
@@ -24,6 +17,7 @@ import type { Channel } from '@/src/types/channel.type';
 import type { Size } from '@/src/types/common.type';
 import type { ViewTarget } from '@/src/types/engine.type';
 import type { MixFrame } from '@/src/types/frame.type';
+import { BLUE, getPixel, RED, type Rgb } from '@/test/support/pixels';
 
 const CYAN: Rgb = [0, 255, 255];
 

@@ -8,10 +8,10 @@ import {
   withEffects,
   withSliders,
 } from '@/test/support/engine/layers';
-import { BLUE, getPixel, RED } from '@/test/support/engine/pictures';
 import { Skia } from '@/test/support/engine/skia-runtime';
 import { createChannel } from '@/src/libs/channel/layer';
 import type { Cue, Layer } from '@/src/types/channel.type';
+import { BLUE, getPixel, RED } from '@/test/support/pixels';
 
 const FRAME_PIXEL_COUNT = 64 * 36;
 

@@ -4,13 +4,13 @@ import {
   createGeneratorLayer,
   withEffects,
 } from '@/test/support/engine/layers';
-import { getPixel } from '@/test/support/engine/pictures';
 import { listNonWorklets } from '@/test/support/engine/ui-runtime';
 import { createEffect } from '@/src/libs/channel/layer';
 import type {
   ColorMatrixStage,
   EffectDefinition,
 } from '@/src/types/effect-definition.type';
+import { getPixel } from '@/test/support/pixels';
 import { EFFECT_DEFINITIONS } from './effects/catalog';
 import { GENERATOR_DEFINITIONS } from './generators/catalog';
 import * as commands from './loop/loop-commands';

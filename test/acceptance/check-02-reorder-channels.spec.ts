@@ -1,11 +1,8 @@
 import { expect, launchApp, test } from '@/test/support/app';
 import { expectMasterColor } from '@/test/support/master-preview';
-import type { Rgb } from '@/test/support/pixels';
+import { BLUE, RED } from '@/test/support/pixels';
 import { createColorAsset, createShow } from '@/test/support/show';
 import { getPoint, liftAndDrop } from '@/test/support/touch';
-
-const RED: Rgb = [255, 0, 0];
-const BLUE: Rgb = [0, 0, 255];
 
 test('dragging the front preview behind the other swaps the output, until Undo', async ({
   page,

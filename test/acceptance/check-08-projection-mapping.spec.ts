@@ -7,12 +7,9 @@ import {
   test,
 } from '@/test/support/app';
 import { captureOutput, getStagePoint } from '@/test/support/output';
-import { getPixel, type Rgb } from '@/test/support/pixels';
+import { BLACK, getPixel, RED } from '@/test/support/pixels';
 import { createColorAsset, createShow } from '@/test/support/show';
 import { dragTouch } from '@/test/support/touch';
-
-const RED: Rgb = [255, 0, 0];
-const BLACK: Rgb = [0, 0, 0];
 
 /** Samples both sides of the point (0.3, 0.3), and the opposite corner. */
 async function sampleOutput(page: Page) {

@@ -15,6 +15,7 @@ import {
   waitForPreviewColor,
 } from '@/test/support/output';
 import {
+  BLACK,
   computeColorDistance,
   getPixel,
   type Rgb,
@@ -23,7 +24,6 @@ import { createColorAsset, createShow } from '@/test/support/show';
 import { startTouch } from '@/test/support/touch';
 
 const BLUE: Rgb = [20, 60, 220];
-const BLACK: Rgb = [0, 0, 0];
 const FRAME_MS = 1000 / 30;
 const SMALL_FORMAT = { settings: { resolution: '720p', fps: 30 } };
 

@@ -2,14 +2,11 @@ import { createChannel } from '@/src/libs/channel/layer';
 import { advanceTime, expect, launchApp, test } from '@/test/support/app';
 import { expectMasterColor } from '@/test/support/master-preview';
 import { openTab } from '@/test/support/navigation';
-import type { Rgb } from '@/test/support/pixels';
+import { BLACK, BLUE, RED } from '@/test/support/pixels';
 import { drainRenderLog, installRenderLog } from '@/test/support/render-log';
 import { createColorAsset, createShow } from '@/test/support/show';
 import { dragTouch, getPoint, startTouch } from '@/test/support/touch';
 
-const RED: Rgb = [255, 0, 0];
-const BLUE: Rgb = [0, 0, 255];
-const BLACK: Rgb = [0, 0, 0];
 const FRAME_STEP_MS = 250;
 
 test('Add slot fills the 1080p budget exactly and is then refused', async ({

@@ -1,15 +1,14 @@
 import type { Locator } from '@playwright/test';
 import { PNG } from 'pngjs';
+import type { Size } from '@/src/types/common.type';
 
 export type Rgb = [red: number, green: number, blue: number];
 
-export async function captureImage(locator: Locator): Promise<PNG> {
-  const clip = await locator.boundingBox();
-  if (!clip) {
-    throw new Error(`${locator} has no bounding box`);
-  }
-  return PNG.sync.read(await locator.page().screenshot({ clip }));
-}
+export const BLACK: Rgb = [0, 0, 0];
+export const WHITE: Rgb = [255, 255, 255];
+export const RED: Rgb = [255, 0, 0];
+export const GREEN: Rgb = [0, 255, 0];
+export const BLUE: Rgb = [0, 0, 255];
 
 /** Reads the first canvas inside `locator`, also when it is covered or outside the viewport. */
 export async function captureCanvas(locator: Locator): Promise<PNG> {
@@ -21,7 +20,11 @@ export async function captureCanvas(locator: Locator): Promise<PNG> {
 }
 
 /** `x` and `y` are fractions of the image size. */
-export function getPixel(image: PNG, x = 0.5, y = 0.5): Rgb {
+export function getPixel(
+  image: Size & { data: Uint8Array },
+  x = 0.5,
+  y = 0.5,
+): Rgb {
   const columnIndex = Math.min(image.width - 1, Math.floor(x * image.width));
   const rowIndex = Math.min(image.height - 1, Math.floor(y * image.height));
   const offset = (rowIndex * image.width + columnIndex) * 4;

@@ -18,14 +18,14 @@ export function ItemPickerSheet({
   onChange,
   onClose,
 }: ItemPickerSheetProps) {
-  const { t } = useTranslation('slideshow');
+  const { t } = useTranslation(['slideshow', 'common']);
   const items = useLauncherItems();
   return (
     <Sheet
       title={t('addItems')}
       onClose={onClose}
       isScrollable={false}
-      footer={<Button label={t('done')} onPress={onClose} />}
+      footer={<Button label={t('common:done')} onPress={onClose} />}
     >
       <FlatList
         data={items}

@@ -6,7 +6,6 @@ export interface ChipOption<Value> {
   value: Value;
   label: string;
   accessibilityLabel?: string;
-  isDisabled?: boolean;
   /** Greys the chip. It still takes presses. */
   isDimmed?: boolean;
 }
@@ -41,9 +40,8 @@ export function Chips<Value extends string | number | null>({
             role="radio"
             aria-label={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
-            disabled={option.isDisabled}
             onPress={() => onChange(option.value)}
-            className={`h-11 min-w-11 grow px-0.5 py-1 active:opacity-70 ${option.isDisabled || option.isDimmed ? 'opacity-40' : ''}`}
+            className={`h-11 min-w-11 grow px-0.5 py-1 active:opacity-70 ${option.isDimmed ? 'opacity-40' : ''}`}
           >
             <View
               className={`grow items-center justify-center rounded-lg px-[3px] ${isSelected ? 'bg-primary' : 'bg-surface-raised'}`}

@@ -7,7 +7,6 @@ interface ConfirmSheetProps {
   title: string;
   message: string;
   confirmLabel: string;
-  isDestructive?: boolean;
   onConfirm: () => void;
   /** Also called after `onConfirm`. */
   onClose: () => void;
@@ -17,7 +16,6 @@ export function ConfirmSheet({
   title,
   message,
   confirmLabel,
-  isDestructive = true,
   onConfirm,
   onClose,
 }: ConfirmSheetProps) {
@@ -35,7 +33,7 @@ export function ConfirmSheet({
           className="flex-1"
         />
         <Button
-          variant={isDestructive ? 'destructive' : 'primary'}
+          variant="destructive"
           label={confirmLabel}
           onPress={() => {
             onConfirm();

@@ -12,7 +12,6 @@ const renameSchema = z.object({
 });
 
 interface RenameSheetProps {
-  title?: string;
   name: string;
   /** Receives the trimmed name. */
   onRename: (name: string) => void;
@@ -20,12 +19,7 @@ interface RenameSheetProps {
   onClose: () => void;
 }
 
-export function RenameSheet({
-  title,
-  name,
-  onRename,
-  onClose,
-}: RenameSheetProps) {
+export function RenameSheet({ name, onRename, onClose }: RenameSheetProps) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(renameSchema),
@@ -36,7 +30,7 @@ export function RenameSheet({
     onClose();
   });
   return (
-    <Sheet title={title ?? t('rename')} isCompact onClose={onClose}>
+    <Sheet title={t('rename')} isCompact onClose={onClose}>
       <Controller
         control={control}
         name="name"

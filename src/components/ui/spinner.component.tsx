@@ -4,17 +4,10 @@ import colors from '@/src/libs/theme/colors.json';
 import type { ColorToken } from './icon.component';
 
 interface SpinnerProps {
-  size?: 'small' | 'large';
   color?: ColorToken;
 }
 
-export function Spinner({ size = 'small', color = 'secondary' }: SpinnerProps) {
+export function Spinner({ color = 'secondary' }: SpinnerProps) {
   const { t } = useTranslation();
-  return (
-    <ActivityIndicator
-      aria-label={t('loading')}
-      size={size}
-      color={colors[color]}
-    />
-  );
+  return <ActivityIndicator aria-label={t('loading')} color={colors[color]} />;
 }

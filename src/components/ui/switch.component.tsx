@@ -29,23 +29,16 @@ interface SwitchProps {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
-export function Switch({
-  label,
-  value,
-  onChange,
-  isDisabled = false,
-}: SwitchProps) {
+export function Switch({ label, value, onChange }: SwitchProps) {
   return (
     <Pressable
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={isDisabled}
       onPress={() => onChange(!value)}
-      className={`h-11 justify-center active:opacity-70 ${isDisabled ? 'opacity-40' : ''}`}
+      className="h-11 justify-center active:opacity-70"
     >
       <SwitchIndicator value={value} />
     </Pressable>

@@ -6,7 +6,8 @@ import {
   createGeneratorLayer,
   withEffects,
 } from '@/test/support/engine/layers';
-import { getMaxDifference, getPixel } from '@/test/support/engine/pictures';
+import { getMaxDifference } from '@/test/support/engine/pictures';
+import { getPixel } from '@/test/support/pixels';
 
 const FPS = 60;
 const HOUR_MS = 3_600_000;

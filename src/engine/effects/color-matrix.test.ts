@@ -1,10 +1,7 @@
 import { createEngineHarness } from '@/test/support/engine/engine-harness';
 import { createCatalogEffect, withEffects } from '@/test/support/engine/layers';
-import {
-  getMaxDifference,
-  getPixel,
-  type Rgb,
-} from '@/test/support/engine/pictures';
+import { getMaxDifference } from '@/test/support/engine/pictures';
+import { getPixel, type Rgb } from '@/test/support/pixels';
 
 const INPUT_COLOR: Rgb = [200, 100, 40];
 const INPUT_LUMA = 0.2126 * 200 + 0.7152 * 100 + 0.0722 * 40;

@@ -1,10 +1,7 @@
 import { createEngineHarness } from '@/test/support/engine/engine-harness';
 import { createCatalogEffect, withEffects } from '@/test/support/engine/layers';
-import {
-  getMaxDifference,
-  getPixel,
-  type Rgb,
-} from '@/test/support/engine/pictures';
+import { getMaxDifference } from '@/test/support/engine/pictures';
+import { getPixel, type Rgb } from '@/test/support/pixels';
 
 const BACKGROUND: Rgb = [90, 0, 200];
 

@@ -1,10 +1,10 @@
 import { createEngineHarness } from '@/test/support/engine/engine-harness';
 import { createSineLfo } from '@/test/support/engine/layers';
-import type { Rgb } from '@/test/support/engine/pictures';
 import { LEVEL_SPEC } from '@/src/libs/dmx/fixture';
 import { SAMPLE_GRID_SIZE } from '@/src/libs/dmx/sample-grid';
 import { createSlider } from '@/src/libs/slider/slider-ref';
 import type { DmxSample } from '@/src/types/dmx.type';
+import type { Rgb } from '@/test/support/pixels';
 import { createDmxSamplerSink } from './dmx-sampler.sink';
 
 const SIZE = { width: 256, height: 144 };

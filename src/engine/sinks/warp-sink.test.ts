@@ -3,22 +3,21 @@ import { makeMutable } from 'react-native-reanimated';
 import { createLetterboxMapping } from '@/src/libs/mapping/letterbox';
 import type { Size } from '@/src/types/common.type';
 import type { MappingQuad, Quad, Warp } from '@/src/types/mapping.type';
-import {
-  getPixel,
-  readPicture,
-  type Picture,
-  type Rgb,
-} from '@/test/support/engine/pictures';
+import { readPicture, type Picture } from '@/test/support/engine/pictures';
 import { Skia, viewPictures } from '@/test/support/engine/skia-runtime';
+import {
+  BLACK,
+  BLUE,
+  getPixel,
+  GREEN,
+  RED,
+  WHITE,
+  type Rgb,
+} from '@/test/support/pixels';
 import { createWarpSink } from './warp-sink';
 
 const MIX_SIZE = { width: 320, height: 180 };
 const VIEW_ID = 1;
-const BLACK: Rgb = [0, 0, 0];
-const WHITE: Rgb = [255, 255, 255];
-const RED: Rgb = [255, 0, 0];
-const GREEN: Rgb = [0, 255, 0];
-const BLUE: Rgb = [0, 0, 255];
 
 /** Its diagonals cross at (0.5, 1/6). */
 const STEEP_TRAPEZOID: Quad = [

@@ -1,7 +1,7 @@
 import { createEngineHarness } from '@/test/support/engine/engine-harness';
 import { createGif, GIF_COLORS } from '@/test/support/engine/animations';
 import { withSliders } from '@/test/support/engine/layers';
-import { getPixel } from '@/test/support/engine/pictures';
+import { getPixel } from '@/test/support/pixels';
 
 describe('a GIF', () => {
   /** The index of the frame on screen at each of `timesMs` after the first one. */

@@ -3,15 +3,8 @@ import { createGif } from '@/test/support/engine/animations';
 import type { FakeMedia } from '@/test/support/engine/fake-decoder';
 import { withSliders } from '@/test/support/engine/layers';
 import {
-  BLACK,
-  BLUE,
   createImage,
-  getPixel,
   getQuadrantColor,
-  GREEN,
-  RED,
-  WHITE,
-  type Rgb,
   type Rgba,
 } from '@/test/support/engine/pictures';
 import { trackSkiaObjects } from '@/test/support/engine/skia-counters';
@@ -19,6 +12,15 @@ import { loadSkia } from '@/test/support/engine/skia-runtime';
 import { createChannel, createLayer } from '@/src/libs/channel/layer';
 import type { Layer } from '@/src/types/channel.type';
 import { MediaError } from '@/src/types/media.type';
+import {
+  BLACK,
+  BLUE,
+  getPixel,
+  GREEN,
+  RED,
+  WHITE,
+  type Rgb,
+} from '@/test/support/pixels';
 
 function createVideo(color: Rgb): FakeMedia {
   return { kind: 'video', clip: { getColor: () => color } };

@@ -3,20 +3,13 @@ import {
   type EngineHarness,
 } from '@/test/support/engine/engine-harness';
 import { withSliders } from '@/test/support/engine/layers';
-import {
-  BLUE,
-  createImage,
-  expectColor,
-  getPixel,
-  GREEN,
-  RED,
-  type Rgb,
-} from '@/test/support/engine/pictures';
+import { createImage, expectColor } from '@/test/support/engine/pictures';
 import { createChannel, createLayer } from '@/src/libs/channel/layer';
 import type { Layer } from '@/src/types/channel.type';
 import type { CreateFrameSource } from '@/src/types/frame.type';
 import type { CameraPosition } from '@/src/types/playable.type';
 import type { SourceHost } from '@/src/types/source.type';
+import { BLUE, getPixel, GREEN, RED, type Rgb } from '@/test/support/pixels';
 
 function createCameraSource(position: CameraPosition): Layer['source'] {
   return {

@@ -1,4 +1,5 @@
 // Import this module before any module that uses Skia or worklets.
+import type { Rgb } from '@/test/support/pixels';
 import './native-modules';
 import { createEngine } from '@/src/engine/create-engine';
 import { EFFECT_DEFINITIONS } from '@/src/engine/effects/catalog';
@@ -23,7 +24,7 @@ import {
   type FakeClip,
   type FakeMedia,
 } from './fake-decoder';
-import { readPicture, type Picture, type Rgb, type Rgba } from './pictures';
+import { readPicture, type Picture, type Rgba } from './pictures';
 import { countSkiaWork } from './skia-counters';
 import { loadSkia, Skia, viewPictures } from './skia-runtime';
 import { markHostObject } from './ui-runtime';

@@ -11,7 +11,8 @@ import {
   type MediaErrorCode,
   type OpenVideoOptions,
 } from '@/src/types/media.type';
-import { createImage, type Rgb, type Rgba } from './pictures';
+import type { Rgb } from '@/test/support/pixels';
+import { createImage, type Rgba } from './pictures';
 import { markHostObject } from './ui-runtime';
 
 export interface FakeClip {

@@ -1,9 +1,9 @@
+import { BLUE, GREEN, RED, WHITE, type Rgb } from '@/test/support/pixels';
 import './native-modules';
 import { AlphaType, ColorType, type SkImage } from 'react-native-skia';
 import type { Size } from '@/src/types/common.type';
 import { Skia } from './skia-runtime';
 
-export type Rgb = [number, number, number];
 export type Rgba = [number, number, number, number];
 
 /** Rows of straight RGBA bytes. */
@@ -19,13 +19,6 @@ export function readPicture(image: SkImage): Picture {
   const size = { width: image.width(), height: image.height() };
   const data = image.readPixels(0, 0, getImageInfo(size, AlphaType.Unpremul));
   return { ...size, data: Uint8Array.from(data ?? []) };
-}
-
-/** `x` and `y` are fractions of the picture's size. */
-export function getPixel(picture: Picture, x = 0.5, y = 0.5): Rgb {
-  const { width, height, data } = picture;
-  const offset = 4 * (Math.floor(y * height) * width + Math.floor(x * width));
-  return [data[offset], data[offset + 1], data[offset + 2]];
 }
 
 export function getMaxDifference(
@@ -65,12 +58,6 @@ export function createImage(
   }
   return image;
 }
-
-export const BLACK: Rgb = [0, 0, 0];
-export const WHITE: Rgb = [255, 255, 255];
-export const RED: Rgb = [255, 0, 0];
-export const GREEN: Rgb = [0, 255, 0];
-export const BLUE: Rgb = [0, 0, 255];
 
 /** Red and green over blue and white. */
 export function getQuadrantColor(x: number, y: number): Rgb {

@@ -1,4 +1,5 @@
-import { createImage, type Picture, type Rgb, type Rgba } from './pictures';
+import type { Rgb } from '@/test/support/pixels';
+import { createImage, type Picture, type Rgba } from './pictures';
 
 const INPUT_SIZE = { width: 96, height: 54 };
 const FRAME_COUNT = 3;

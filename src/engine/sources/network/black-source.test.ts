@@ -1,6 +1,6 @@
 import { createEngineHarness } from '@/test/support/engine/engine-harness';
-import { getPixel } from '@/test/support/engine/pictures';
 import { createLayer } from '@/src/libs/channel/layer';
+import { getPixel } from '@/test/support/pixels';
 import { createBlackSource } from './black-source';
 
 it('covers the channels below it with black, on the UI runtime', async () => {

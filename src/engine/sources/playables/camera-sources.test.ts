@@ -3,17 +3,10 @@ import { createChannel, createLayer } from '@/src/libs/channel/layer';
 import type { Channel } from '@/src/types/channel.type';
 import type { CameraCapture, CameraPosition } from '@/src/types/playable.type';
 import { withSliders } from '@/test/support/engine/layers';
-import {
-  createImage,
-  getPixel,
-  type Rgb,
-} from '@/test/support/engine/pictures';
+import { createImage } from '@/test/support/engine/pictures';
 import { markHostObject } from '@/test/support/engine/ui-runtime';
+import { BLACK, getPixel, GREEN, RED, type Rgb } from '@/test/support/pixels';
 import { createCameraSources } from './camera-sources';
-
-const RED: Rgb = [255, 0, 0];
-const GREEN: Rgb = [0, 255, 0];
-const BLACK: Rgb = [0, 0, 0];
 
 /** `tx` of -0.5 and 0.5 put a channel on the left and right half of the frame. */
 function createCameraChannel(position: CameraPosition, tx = 0): Channel {

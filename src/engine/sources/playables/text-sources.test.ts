@@ -6,8 +6,9 @@ import { DEFAULT_TEXT_STYLE } from '@/src/libs/playable/text-style';
 import { MAX_TEXT_LENGTH } from '@/src/schema/playable-form.schema';
 import type { Channel } from '@/src/types/channel.type';
 import type { Playable, PlayableConfigs } from '@/src/types/playable.type';
-import { getPixel, type Picture } from '@/test/support/engine/pictures';
+import { type Picture } from '@/test/support/engine/pictures';
 import { loadSkia } from '@/test/support/engine/skia-runtime';
+import { getPixel } from '@/test/support/pixels';
 import { createCountdownSourceFactory } from './countdown-source';
 import { createTextSourceFactory } from './text-source';
 
