@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import { MappingButton } from '@/src/components/output/mapping-button.component';
 import { RecordButton } from '@/src/components/output/record-button.component';
 import { BpmReadout } from '@/src/components/tempo/bpm-readout.component';
@@ -10,22 +11,37 @@ import { useServices } from '@/src/hooks/useServices';
 import { toggleBlackout, useMasterStore } from '@/src/store/useMasterStore';
 import { showNotice } from '@/src/store/useNoticeStore';
 
+/** Long enough to hold the button and release it on the beat. */
+const MAX_PRESS_MS = 10_000;
+
+/** A gesture, not a press: React Native gives no press to a second finger while one holds a slider. */
 function BlackoutButton() {
   const { t } = useTranslation('performance');
   const { haptics } = useServices();
   const isBlackout = useMasterStore(state => state.isBlackout);
+
+  function handleTap() {
+    haptics.playFeedback('tap');
+    toggleBlackout();
+  }
+
+  const tapGesture = useTapGesture({
+    runOnJS: true,
+    maxDuration: MAX_PRESS_MS,
+    onActivate: handleTap,
+  });
   return (
-    <RoundButton
-      role="switch"
-      aria-checked={isBlackout}
-      label={t('master.blackout')}
-      icon={isBlackout ? 'eye-off' : 'eye-off-outline'}
-      tone={isBlackout ? 'error' : 'neutral'}
-      onPress={() => {
-        haptics.playFeedback('tap');
-        toggleBlackout();
-      }}
-    />
+    <GestureDetector gesture={tapGesture}>
+      <RoundButton
+        role="switch"
+        aria-checked={isBlackout}
+        label={t('master.blackout')}
+        icon={isBlackout ? 'eye-off' : 'eye-off-outline'}
+        tone={isBlackout ? 'error' : 'neutral'}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={handleTap}
+      />
+    </GestureDetector>
   );
 }
 
