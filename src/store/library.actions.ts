@@ -5,11 +5,15 @@ import type { Asset } from '@/src/types/asset.type';
 import type { FileStorage } from '@/src/types/platform.type';
 import { removeAsset, saveAsset, useAssetStore } from './useAssetStore';
 
+export function findAssetBySourceRef(sourceRef: string): Asset | undefined {
+  return Object.values(useAssetStore.getState().assets).find(
+    asset => asset.sourceRef === sourceRef,
+  );
+}
+
 /** Returns the stored asset with this `sourceRef`, or stores a new one. */
 export function registerAsset(media: MediaDescription, epochMs: number): Asset {
-  const storedAsset = Object.values(useAssetStore.getState().assets).find(
-    ({ sourceRef }) => sourceRef === media.sourceRef,
-  );
+  const storedAsset = findAssetBySourceRef(media.sourceRef);
   if (storedAsset) {
     return storedAsset;
   }

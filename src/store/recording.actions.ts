@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { createRecordingAsset } from '@/src/libs/recording/recording';
+import { describeRecording } from '@/src/libs/recording/recording';
 import {
   MediaError,
   type MediaDecoder,
@@ -10,8 +10,9 @@ import type {
   Recording,
   UnfinishedRecording,
 } from '@/src/types/recording.type';
+import { findAssetBySourceRef, registerAsset } from './library.actions';
 import { loadSource } from './load.actions';
-import { removeAsset, saveAsset } from './useAssetStore';
+import { removeAsset } from './useAssetStore';
 import { completeRecording, removeRecording } from './useRecordingStore';
 
 export type RecordingFiles = Pick<
@@ -31,22 +32,27 @@ export function getRecordingName({ startedAt }: Recording): string {
 
 /** Returns false if the budget refuses a new channel. */
 export function loadRecording(recording: Recording): boolean {
-  const asset = createRecordingAsset(recording, getRecordingName(recording));
-  saveAsset(asset);
+  const asset = registerAsset(
+    describeRecording(recording, getRecordingName(recording)),
+    Date.parse(recording.startedAt),
+  );
   return loadSource({ kind: 'asset', assetId: asset.id });
 }
 
 /** Returns false, and keeps the recording, if its file cannot be deleted. */
 export async function deleteRecording(
   recording: UnfinishedRecording,
-  files: RecordingFiles,
+  files: Pick<FileStorage, 'deleteFile'>,
 ): Promise<boolean> {
   try {
     await files.deleteFile(recording.filePath);
   } catch {
     return false;
   }
-  removeAsset(recording.id);
+  const asset = findAssetBySourceRef(recording.filePath);
+  if (asset) {
+    removeAsset(asset.id);
+  }
   removeRecording(recording.id);
   return true;
 }

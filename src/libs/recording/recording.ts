@@ -1,9 +1,9 @@
 import { createId } from '@/src/libs/identifier/create-id';
+import type { MediaDescription } from '@/src/libs/library/media-description';
 import {
   buildEncoderFormat,
   RESOLUTION_SIZES,
 } from '@/src/libs/output-format/output-format';
-import type { Asset } from '@/src/types/asset.type';
 import type { EncoderFormat } from '@/src/types/output.type';
 import type {
   Recording,
@@ -38,19 +38,17 @@ export function createUnfinishedRecording(
   };
 }
 
-/** The asset shares the recording's id and file. */
-export function createRecordingAsset(
+/** The recording's file, as media for a channel. */
+export function describeRecording(
   recording: Recording,
   name: string,
-): Asset {
+): MediaDescription {
   return {
-    id: recording.id,
     kind: 'video',
     origin: 'files',
     sourceRef: recording.filePath,
     name,
     durationSec: recording.durationSec,
     ...RESOLUTION_SIZES[recording.resolution],
-    addedAt: recording.startedAt,
   };
 }
