@@ -13,6 +13,8 @@ export interface ParameterSpec extends SliderSpec {
 
 export type ParameterValues = Record<string, number>;
 
+export type UniformValues = Record<string, number | number[]>;
+
 /**
  * Optional shader inputs. The engine declares their uniforms.
  * - `audio`: `float4 audio` is low, mid, high and level, each 0..1.
@@ -35,6 +37,12 @@ export interface ShaderStage {
   kind: 'shader';
   sksl: string;
   inputs?: readonly ShaderInput[];
+  /**
+   * Worklet. Does once per frame the arithmetic that is the same for every pixel.
+   * It receives the parameters and their phases, and its results replace them as
+   * uniforms: a number is a `float`, and a pair or triple a `float2` or `float3`.
+   */
+  computeUniforms?: (values: ParameterValues) => UniformValues;
 }
 
 export interface ColorMatrixStage {

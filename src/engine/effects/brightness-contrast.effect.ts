@@ -1,5 +1,4 @@
 import type { EffectDefinition } from '@/src/types/effect-definition.type';
-import { buildGainMatrix } from './color-matrix';
 import { defineFactor, defineSigned } from './parameter-specs';
 
 export const brightnessContrastEffect: EffectDefinition = {
@@ -15,10 +14,16 @@ export const brightnessContrastEffect: EffectDefinition = {
     contrast: defineFactor(1.5, 0.25, 4),
   },
   stage: {
-    kind: 'colorMatrix',
-    buildMatrix: ({ brightness, contrast }) => {
+    kind: 'shader',
+    computeUniforms: ({ brightness, contrast }) => {
       'worklet';
-      return buildGainMatrix(contrast, 0.5 - 0.5 * contrast + brightness);
+      return { gain: contrast, offset: 0.5 - 0.5 * contrast + brightness };
     },
+    sksl: `
+      half4 main(float2 uv) {
+        half4 color = source.eval(uv);
+        return half4(clamp(color.rgb * gain + offset * color.a, 0.0, color.a), color.a);
+      }
+    `,
   },
 };

@@ -18,24 +18,3 @@ export function buildLumaMatrix(gains: number[], offsets: number[]): number[] {
     offsets[rowIndex],
   ]);
 }
-
-/** Maps each component to `component * gain + offset`. */
-export function buildGainMatrix(gain: number, offset: number): number[] {
-  'worklet';
-  return [gain, 0, 0, offset, 0, gain, 0, offset, 0, 0, gain, offset];
-}
-
-/** Rotates colours about the grey axis. 120 degrees turns red into green. */
-export function buildHueRotationMatrix(angleDeg: number): number[] {
-  'worklet';
-  const angle = (angleDeg * Math.PI) / 180;
-  const greyWeight = (1 - Math.cos(angle)) / 3;
-  const own = greyWeight + Math.cos(angle);
-  const next = greyWeight - Math.sin(angle) / Math.sqrt(3);
-  const previous = greyWeight + Math.sin(angle) / Math.sqrt(3);
-  return [
-    [own, next, previous, 0],
-    [previous, own, next, 0],
-    [next, previous, own, 0],
-  ].flat();
-}

@@ -1,4 +1,5 @@
 import type { EffectDefinition } from '@/src/types/effect-definition.type';
+import { computeDirection } from './direction';
 import {
   defineCount,
   defineFactor,
@@ -21,13 +22,24 @@ export const kaleidoscopeEffect: EffectDefinition = {
   },
   stage: {
     kind: 'shader',
+    computeUniforms: ({ segments, zoom, spinPhase, offset }) => {
+      'worklet';
+      return {
+        segments,
+        wedgeTurns: 1 / segments,
+        spinPhase,
+        inverseZoom: 1 / zoom,
+        center: computeDirection(spinPhase * 360).map(
+          component => component * offset * 0.6,
+        ),
+      };
+    },
     sksl: `
       half4 main(float2 uv) {
         float2 point = toCentered(uv);
-        float wedgeTurns = 1.0 / segments;
-        float foldedTurns = abs(mod(getTurns(point) + 0.25, wedgeTurns) - 0.5 * wedgeTurns);
-        float2 folded = getDirection(foldedTurns + spinPhase) * length(point) / zoom;
-        return source.eval(reflectUv(toUv(folded - getDirection(spinPhase) * offset * 0.6)));
+        float foldedTurns = abs(fract((getTurns(point) + 0.25) * segments) - 0.5) * wedgeTurns;
+        float2 folded = getDirection(foldedTurns + spinPhase) * (length(point) * inverseZoom);
+        return source.eval(reflectUv(toUv(folded - center)));
       }
     `,
   },

@@ -1,4 +1,5 @@
 import type { EffectDefinition } from '@/src/types/effect-definition.type';
+import { computeDirection } from './direction';
 import { defineAngle, defineCount, defineSigned } from './parameter-specs';
 
 export const mirrorEffect: EffectDefinition = {
@@ -15,12 +16,16 @@ export const mirrorEffect: EffectDefinition = {
   },
   stage: {
     kind: 'shader',
+    computeUniforms: ({ axes, angle, offset }) => {
+      'worklet';
+      return { axis: computeDirection(angle), axes, offset };
+    },
     sksl: `
       half4 main(float2 uv) {
-        float2 point = rotatePoint(toCentered(uv), -angle / 360.0);
+        float2 point = rotateToAxis(toCentered(uv), float2(axis.x, -axis.y));
         point.x = offset * 0.5 * aspect - abs(point.x);
         point.y = axes < 1.5 ? point.y : -abs(point.y);
-        return source.eval(reflectUv(toUv(rotatePoint(point, angle / 360.0))));
+        return source.eval(reflectUv(toUv(rotateToAxis(point, axis))));
       }
     `,
   },

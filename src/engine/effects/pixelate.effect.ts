@@ -14,10 +14,16 @@ export const pixelateEffect: EffectDefinition = {
   },
   stage: {
     kind: 'shader',
+    computeUniforms: ({ rows, stretch }) => {
+      'worklet';
+      return {
+        cellCounts: [rows / stretch, rows],
+        cellSize: [stretch / rows, 1 / rows],
+      };
+    },
     sksl: `
       half4 main(float2 uv) {
-        float2 cellCounts = float2(rows / stretch, rows);
-        float2 cellCenter = (floor(toCentered(uv) * cellCounts) + 0.5) / cellCounts;
+        float2 cellCenter = (floor(toCentered(uv) * cellCounts) + 0.5) * cellSize;
         return source.eval(reflectUv(toUv(cellCenter)));
       }
     `,

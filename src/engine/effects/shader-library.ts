@@ -29,9 +29,13 @@ float getTurns(float2 point) {
   return atan(point.y, point.x + 1e-7) / TAU;
 }
 
-float2 rotatePoint(float2 point, float turns) {
-  float2 axis = getDirection(turns);
+// The rotation that takes the x axis to the unit vector axis.
+float2 rotateToAxis(float2 point, float2 axis) {
   return point.x * axis + point.y * float2(-axis.y, axis.x);
+}
+
+float2 rotatePoint(float2 point, float turns) {
+  return rotateToAxis(point, getDirection(turns));
 }
 
 float roundNearest(float value) {

@@ -1,4 +1,5 @@
 import type { EffectDefinition } from '@/src/types/effect-definition.type';
+import { computeDirection } from './direction';
 import { defineAngle, defineCount, defineRate } from './parameter-specs';
 
 export const tileEffect: EffectDefinition = {
@@ -15,9 +16,13 @@ export const tileEffect: EffectDefinition = {
   },
   stage: {
     kind: 'shader',
+    computeUniforms: ({ count, angle, scrollPhase }) => {
+      'worklet';
+      return { axis: computeDirection(-angle), count, scrollPhase };
+    },
     sksl: `
       half4 main(float2 uv) {
-        float2 tiled = toUv(rotatePoint(toCentered(uv), -angle / 360.0) * count);
+        float2 tiled = toUv(rotateToAxis(toCentered(uv), axis) * count);
         // Reflected tiles repeat every 2 frame widths.
         return source.eval(reflectUv(tiled + float2(2.0 * scrollPhase, 0.0)));
       }

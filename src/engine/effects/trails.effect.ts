@@ -16,10 +16,16 @@ export const trailsEffect: EffectDefinition = {
   stage: {
     kind: 'shader',
     inputs: ['previousFrame'],
+    computeUniforms: ({ persistence, driftX, driftY }) => {
+      'worklet';
+      return {
+        drift: [driftX, driftY],
+        halfLifeSec: 0.02 * 2 ** (persistence * 7),
+      };
+    },
     sksl: `
       half4 main(float2 uv) {
-        half4 history = previous.eval(uv - float2(driftX, driftY) * deltaSec);
-        float halfLifeSec = 0.02 * exp2(persistence * 7.0);
+        half4 history = previous.eval(uv - drift * deltaSec);
         return max(source.eval(uv), fadeHistory(history, deltaSec, halfLifeSec));
       }
     `,

@@ -12,11 +12,15 @@ export const twirlEffect: EffectDefinition = {
   parameters: { amount: defineSigned(0.5), radius: definePercent(0.6) },
   stage: {
     kind: 'shader',
+    computeUniforms: ({ amount, radius }) => {
+      'worklet';
+      return { turns: 2 * amount, inverseRadius: 1 / (0.1 + radius * 1.2) };
+    },
     sksl: `
       half4 main(float2 uv) {
         float2 point = toCentered(uv);
-        float falloff = saturate(1.0 - length(point) / (0.1 + radius * 1.2));
-        return source.eval(reflectUv(toUv(rotatePoint(point, 2.0 * amount * falloff * falloff))));
+        float falloff = saturate(1.0 - length(point) * inverseRadius);
+        return source.eval(reflectUv(toUv(rotatePoint(point, turns * falloff * falloff))));
       }
     `,
   },

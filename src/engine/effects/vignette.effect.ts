@@ -16,11 +16,20 @@ export const vignetteEffect: EffectDefinition = {
   },
   stage: {
     kind: 'shader',
+    computeUniforms: ({ amount, radius, softness }) => {
+      'worklet';
+      const feather = 0.01 + softness * 0.35;
+      return {
+        amount,
+        edgeStart: 0.1 + radius * 0.65 - feather,
+        edgeSlope: 0.5 / feather,
+      };
+    },
     sksl: `
       half4 main(float2 uv) {
         half4 color = source.eval(uv);
-        float coverage = getCoverage(length(uv - 0.5) - 0.1 - radius * 0.65, 0.01 + softness * 0.35);
-        return half4(color.rgb * mix(1.0, coverage, amount), color.a);
+        float shade = smoothstep(0.0, 1.0, (length(uv - 0.5) - edgeStart) * edgeSlope);
+        return half4(color.rgb * (1.0 - amount * shade), color.a);
       }
     `,
   },

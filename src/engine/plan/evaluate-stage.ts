@@ -40,7 +40,7 @@ export function evaluateParameters<Name extends string>(
   return values;
 }
 
-/** In the order in which `buildStageSksl` declares the uniforms. */
+/** In the order in which `buildStageSource` declares the uniforms. */
 function listUniforms(
   modulator: Modulator,
   ownerId: string,
@@ -49,14 +49,20 @@ function listUniforms(
   values: ParameterValues,
 ): number[] {
   'worklet';
-  const uniforms: number[] = [];
+  const parameters: ParameterValues = {};
   for (const name in specs) {
-    uniforms.push(values[name]);
+    parameters[name] = values[name];
     if (specs[name].isRate) {
       const key = buildSliderKey(ownerId, `${name}Phase`);
-      uniforms.push(wrap(advancePhase(modulator, key, values[name]), 1));
+      parameters[`${name}Phase`] = wrap(
+        advancePhase(modulator, key, values[name]),
+        1,
+      );
     }
   }
+  const uniforms = Object.values(
+    stage.computeUniforms?.(parameters) ?? parameters,
+  ).flat();
   if (stage.inputs?.includes('audio')) {
     const { low, mid, high, level } = modulator.inputs.audio ?? SILENT_LEVELS;
     uniforms.push(low, mid, high, level);

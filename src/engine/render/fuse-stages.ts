@@ -4,7 +4,7 @@ import { SHADER_LIBRARY } from '../effects/shader-library';
 export interface StageSource {
   sksl: string;
   /** The component count of each uniform, in the order of the stage's values. */
-  uniforms: Record<string, 1 | 2 | 3 | 4>;
+  uniforms: Record<string, number>;
   /** Whether the stage samples an image, as the child shader `image`. */
   hasImage?: boolean;
 }

@@ -1,6 +1,7 @@
 import type {
   EffectDefinition,
   GeneratorDefinition,
+  ParameterValues,
   ShaderStage,
 } from '@/src/types/effect-definition.type';
 import type { StageSource } from './fuse-stages';
@@ -75,16 +76,22 @@ export const ENGINE_STAGES = {
 /** Declares the uniforms in the order of `evaluateStage`. The renderer appends `deltaSec`. */
 export function buildStageSource(
   { parameters }: EffectDefinition | GeneratorDefinition,
-  { sksl, inputs }: ShaderStage,
+  { sksl, inputs, computeUniforms }: ShaderStage,
 ): StageSource {
   'worklet';
-  const uniforms: StageSource['uniforms'] = {};
+  const defaults: ParameterValues = {};
   for (const name in parameters) {
-    uniforms[name] = 1;
+    defaults[name] = parameters[name].defaultValue;
     if (parameters[name].isRate) {
-      uniforms[`${name}Phase`] = 1;
+      defaults[`${name}Phase`] = 0;
     }
   }
+  const uniforms: StageSource['uniforms'] = {};
+  Object.entries(computeUniforms?.(defaults) ?? defaults).forEach(
+    ([name, value]) => {
+      uniforms[name] = Array.isArray(value) ? value.length : 1;
+    },
+  );
   if (inputs?.includes('audio')) {
     uniforms.audio = 4;
   }
