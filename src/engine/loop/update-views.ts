@@ -60,7 +60,13 @@ function presentImage(
   paint.setBlendMode(BlendMode.Src);
   view.presenter.presentPicture(canvas => {
     canvas.drawColor(Skia.Color('black'));
-    drawScaledImage(canvas, image, { x, y, width, height }, paint);
+    drawScaledImage(
+      canvas,
+      image,
+      { x, y, width, height },
+      paint,
+      view.pixelRatio,
+    );
   });
 }
 

@@ -18,35 +18,28 @@ function getImageSize(image: SkImage): Size {
   return { width: image.width(), height: image.height() };
 }
 
-/** Draws all of `image` into `destination` with linear filtering. */
+/**
+ * Draws all of `image` into `destination`, whose units have `pixelRatio` pixels.
+ * It is filtered unless it keeps its size.
+ */
 export function drawScaledImage(
   canvas: SkCanvas,
   image: SkImage,
   destination: SkRect,
   paint: SkPaint | null,
+  pixelRatio = 1,
 ): void {
   'worklet';
+  const size = getImageSize(image);
+  const keepsSize =
+    size.width === destination.width * pixelRatio &&
+    size.height === destination.height * pixelRatio;
   canvas.drawImageRectOptions(
     image,
-    toRect(getImageSize(image)),
+    toRect(size),
     destination,
-    FilterMode.Linear,
+    keepsSize ? FilterMode.Nearest : FilterMode.Linear,
     MipmapMode.None,
     paint,
   );
-}
-
-/** Draws `image` over a whole target of `size` pixels. An image of that size needs no filtering. */
-export function drawFullFrame(
-  canvas: SkCanvas,
-  image: SkImage,
-  size: Size,
-  paint: SkPaint,
-): void {
-  'worklet';
-  if (image.width() === size.width && image.height() === size.height) {
-    canvas.drawImage(image, 0, 0, paint);
-  } else {
-    drawScaledImage(canvas, image, toRect(size), paint);
-  }
 }

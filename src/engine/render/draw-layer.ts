@@ -13,7 +13,7 @@ import {
   createOpaqueFrame,
   type Stage,
 } from './chain-shader';
-import { drawFullFrame } from './draw-image';
+import { drawScaledImage, toRect } from './draw-image';
 import { renderEffectChain } from './effect-chain';
 import {
   createPaint,
@@ -104,7 +104,7 @@ function drawStages(
   paint.setBlendMode(SKIA_BLEND_MODES[layer.blendMode]);
   if (plainImage) {
     paint.setAlphaf(layer.opacity);
-    drawFullFrame(canvas, plainImage, size, paint);
+    drawScaledImage(canvas, plainImage, toRect(size), paint);
     return;
   }
 

@@ -2,7 +2,7 @@ import { BlendMode, type SkImage } from 'react-native-skia';
 import type { Size } from '@/src/types/common.type';
 import type { ChannelDraw } from '../plan/plan.type';
 import { drawChannel } from './draw-channel';
-import { drawFullFrame } from './draw-image';
+import { drawScaledImage, toRect } from './draw-image';
 import { beginTarget, createPaint, type RenderContext } from './render-context';
 
 /** Each checkpoint is a whole frame of memory: 33 MB at 4K. */
@@ -125,7 +125,7 @@ export function renderMix(
   if (checkpoint) {
     const paint = createPaint(context, null);
     paint.setBlendMode(BlendMode.Src);
-    drawFullFrame(target.canvas, checkpoint, size, paint);
+    drawScaledImage(target.canvas, checkpoint, toRect(size), paint);
   }
 
   let checkpointIndex = startIndex;
@@ -169,7 +169,7 @@ export function renderOutput(
   const paint = createPaint(context, null);
   paint.setAlphaf(masterLevel);
   const { canvas, surface } = beginTarget(context, 'pass', size, 'black');
-  drawFullFrame(canvas, mixImage, size, paint);
+  drawScaledImage(canvas, mixImage, toRect(size), paint);
   cache.image = surface.makeImageSnapshot();
   return cache.image;
 }
