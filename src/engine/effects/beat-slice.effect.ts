@@ -1,4 +1,5 @@
 import type { EffectDefinition } from '@/src/types/effect-definition.type';
+import { computeDirection } from './direction';
 import {
   defineAngle,
   defineBeatRate,
@@ -23,11 +24,14 @@ export const beatSliceEffect: EffectDefinition = {
   stage: {
     kind: 'shader',
     inputs: ['beat'],
+    computeUniforms: ({ angle, ...others }) => {
+      'worklet';
+      return { ...others, direction: computeDirection(angle) };
+    },
     sksl: `
       half4 main(float2 uv) {
         float position = beat * snapToPowerOfTwo(perBeat);
         float2 point = toCentered(uv);
-        float2 direction = getDirection(angle / 360.0);
         float sliceIndex = floor(dot(point, float2(-direction.y, direction.x)) * count);
         float shift = (hashCell(float2(sliceIndex, floor(position))) - 0.5) * amount * 1.6;
         float envelope = 1.0 - smoothstep(0.0, 1.0, fract(position));

@@ -25,7 +25,6 @@ export const chromaKeyEffect: EffectDefinition = {
         half4 color = source.eval(uv);
         half3 rgb = getStraightRgb(color);
         half3 chroma = getChroma(rgb);
-        float2 hueAxis = getDirection(hue / 360.0);
         half3 keyChroma = half3(0.8165, -0.4082, -0.4082) * hueAxis.x + half3(0.0, 0.7071, -0.7071) * hueAxis.y;
         float keyAmount = dot(chroma, keyChroma);
         // The constant term keeps greys, whose hue is noise, out of the key.
