@@ -113,7 +113,6 @@ test('recording and show health', async ({ page }) => {
       await files.writeFile(files.getUri(path), new Blob(['damaged']));
     }
   });
-  await page.getByRole('button', { name: 'Close' }).tap();
   await page.getByRole('button', { name: '720p' }).first().tap();
   await captureScreen(page, 'recordings-player-failed');
 });

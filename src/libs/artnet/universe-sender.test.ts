@@ -76,3 +76,13 @@ it('sends zeros once to a universe that has lost its last fixture', () => {
 
   expect(packets.map(({ value }) => value)).toEqual([7, 0]);
 });
+
+it('sends the keep-alive when the elapsed time rounds to less than its interval', () => {
+  const { clock, packets, writeValues } = createHarness();
+  // In floating point, 124.1 + 900 - 124.1 is less than 900.
+  clock.advanceTime(124.1);
+
+  writeValues([7], KEEP_ALIVE_INTERVAL_MS);
+
+  expect(packets).toHaveLength(2);
+});

@@ -67,7 +67,7 @@ export function createUniverseSender(
       const sent = sentUniverses.get(universe);
       if (
         sent &&
-        timeMs - sent.timeMs < KEEP_ALIVE_INTERVAL_MS &&
+        timeMs < sent.timeMs + KEEP_ALIVE_INTERVAL_MS &&
         isEqualData(sent.data, data)
       ) {
         oldestSendTimeMs = Math.min(oldestSendTimeMs, sent.timeMs);
