@@ -1,4 +1,5 @@
 import type { EffectDefinition } from '@/src/types/effect-definition.type';
+import { computeDirection } from './direction';
 import { defineAngle, definePercent } from './parameter-specs';
 
 export const chromaKeyEffect: EffectDefinition = {
@@ -16,6 +17,10 @@ export const chromaKeyEffect: EffectDefinition = {
   },
   stage: {
     kind: 'shader',
+    computeUniforms: ({ hue, ...others }) => {
+      'worklet';
+      return { ...others, hueAxis: computeDirection(hue) };
+    },
     sksl: `
       half3 getChroma(half3 rgb) {
         return rgb - (rgb.r + rgb.g + rgb.b) / 3.0;

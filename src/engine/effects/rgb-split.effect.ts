@@ -1,4 +1,5 @@
 import type { EffectDefinition } from '@/src/types/effect-definition.type';
+import { computeDirection } from './direction';
 import { defineAngle, definePercent } from './parameter-specs';
 
 export const rgbSplitEffect: EffectDefinition = {
@@ -16,9 +17,13 @@ export const rgbSplitEffect: EffectDefinition = {
   },
   stage: {
     kind: 'shader',
+    computeUniforms: ({ angle, ...others }) => {
+      'worklet';
+      return { ...others, direction: computeDirection(angle) };
+    },
     sksl: `
       half4 main(float2 uv) {
-        float2 linearShift = getDirection(angle / 360.0) / float2(aspect, 1.0);
+        float2 linearShift = direction / float2(aspect, 1.0);
         float2 shift = mix(linearShift, (uv - 0.5) * 2.0, radial) * amount * 0.12;
         return combineComponents(
           source.eval(reflectUv(uv + shift)),
