@@ -14,6 +14,7 @@ import {
   useChannelStore,
   type ChannelState,
 } from '@/src/store/useChannelStore';
+import { useCameraStore } from '@/src/store/useCameraStore';
 import { useSlideshowStore } from '@/src/store/useSlideshowStore';
 
 const UNPLAYABLE_STATES: SourceStatus['state'][] = [
@@ -24,12 +25,27 @@ const UNPLAYABLE_STATES: SourceStatus['state'][] = [
   'accessCodeRejected',
 ];
 
+/** A cue for the other camera is unavailable until it starts and takes the camera over. */
+function isWaitingForCamera(channelId: string): boolean {
+  const source = useChannelStore.getState().cues[channelId]?.layer.source;
+  return (
+    source?.kind === 'playable' &&
+    source.playable.type === 'camera' &&
+    source.playable.config.position !==
+      useCameraStore.getState().request?.position
+  );
+}
+
 function handleSourceStatus({
   loadId,
   status,
 }: EngineEvents['sourceStatus']): void {
   const { run } = useSlideshowStore.getState();
-  if (run?.cuedLoadId === loadId && UNPLAYABLE_STATES.includes(status.state)) {
+  if (
+    run?.cuedLoadId === loadId &&
+    UNPLAYABLE_STATES.includes(status.state) &&
+    !isWaitingForCamera(run.channelId)
+  ) {
     skipFailedItem(run);
   }
 }

@@ -9,6 +9,14 @@ import { useEngine } from '@/src/hooks/useEngine';
 import { FontProviderContext } from '@/src/hooks/useFontProvider';
 import { useServices } from '@/src/hooks/useServices';
 import { requestCamera, useCameraStore } from '@/src/store/useCameraStore';
+import { useChannelStore } from '@/src/store/useChannelStore';
+
+function isPlayableCued(playableId: string): boolean {
+  return Object.values(useChannelStore.getState().cues).some(
+    ({ layer: { source } }) =>
+      source.kind === 'playable' && source.playable.id === playableId,
+  );
+}
 
 /** Registers the text, countdown and camera sources, and runs the camera while a channel uses it. */
 export function PlayableProvider({ children }: PropsWithChildren) {
@@ -17,12 +25,17 @@ export function PlayableProvider({ children }: PropsWithChildren) {
   const fontProvider = useFonts(FONT_ASSETS);
   const cameraPosition = useCameraStore(({ request }) => request?.position);
   const [cameraSources] = useState(() =>
-    createCameraSources(camera.takeCapture, requestCamera),
+    createCameraSources(camera.takeCapture, requestCamera, isPlayableCued),
   );
 
   useEffect(
     () => engine.registerSourceFactory('camera', cameraSources.factory),
     [cameraSources, engine],
+  );
+
+  useEffect(
+    () => useChannelStore.subscribe(cameraSources.updateActiveCamera),
+    [cameraSources],
   );
 
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { createEngineHarness } from '@/test/support/engine/engine-harness';
 import { createChannel, createLayer } from '@/src/libs/channel/layer';
-import type { Channel } from '@/src/types/channel.type';
+import type { Channel, Cue } from '@/src/types/channel.type';
 import type { CameraCapture, CameraPosition } from '@/src/types/playable.type';
 import { withSliders } from '@/test/support/engine/layers';
 import { createImage } from '@/test/support/engine/pictures';
@@ -22,6 +22,7 @@ async function setUpCamera(...channels: Channel[]) {
   const state = {
     requestedPosition: null as CameraPosition | null,
     openCaptureCount: 0,
+    cuedPlayableId: null as string | null,
   };
   let pendingCapture: CameraCapture | undefined;
   const sources = createCameraSources(
@@ -31,6 +32,7 @@ async function setUpCamera(...channels: Channel[]) {
       return capture;
     }),
     position => (state.requestedPosition = position),
+    playableId => playableId === state.cuedPlayableId,
   );
   harness.engine.registerSourceFactory('camera', sources.factory);
 
@@ -189,5 +191,36 @@ describe('with a back and a front channel', () => {
         ({ layer }) => camera.harness.getStatus(layer.loadId)?.state,
       ),
     ).toEqual(['permissionDenied', 'permissionDenied']);
+  });
+});
+
+describe('a cue for the other camera', () => {
+  async function cueFrontCamera() {
+    const liveChannel = createCameraChannel('back');
+    const camera = await setUpCamera(liveChannel);
+    const cue: Cue = {
+      layer: createCameraChannel('front').layer,
+      start: { unit: 'beat', beat: 64 },
+      transition: { type: 'cut', durationSec: 0 },
+    };
+    camera.state.cuedPlayableId = 'front';
+    camera.harness.updateScene({ cues: { [liveChannel.id]: cue } });
+    await camera.harness.advanceFrames(2);
+    return camera;
+  }
+
+  it('leaves the live camera running while it waits', async () => {
+    const camera = await cueFrontCamera();
+
+    expect(camera.state.requestedPosition).toBe('back');
+  });
+
+  it('takes the camera over once it has started', async () => {
+    const camera = await cueFrontCamera();
+
+    camera.state.cuedPlayableId = null;
+    camera.sources.updateActiveCamera();
+
+    expect(camera.state.requestedPosition).toBe('front');
   });
 });

@@ -10,6 +10,7 @@ import { createCameraFeed, type CameraFeed } from './camera-feed';
 
 interface OpenSource {
   host: SourceHost;
+  playableId: string;
   position: CameraPosition;
 }
 
@@ -17,24 +18,33 @@ export interface CameraSources {
   factory: SourceFactory<SourceInputs['camera']>;
   /** Reports the status of the running camera to the channels that use it. */
   setCameraStatus(status: SourceStatus): void;
+  /** Hands the camera to a cue that has started. */
+  updateActiveCamera(): void;
 }
 
 /**
  * Most phones cannot run two cameras, so the position that was chosen last
- * runs. `onRequest` receives it after each change, or null when no source is open.
+ * runs, but a waiting cue never takes the camera from a live channel. `onRequest`
+ * receives the position after each change, or null when no source is open.
  */
 export function createCameraSources(
   takeCapture: Camera['takeCapture'],
   onRequest: (position: CameraPosition | null) => void,
+  isCued: (playableId: string) => boolean,
 ): CameraSources {
   // Created and read on the UI runtime only.
   const sharedFeed = makeMutable<CameraFeed | null>(null);
   /** Oldest first. */
   let sources: OpenSource[] = [];
   let cameraStatus: SourceStatus = { state: 'loading' };
+  let activePosition: CameraPosition | null = null;
+
+  function selectPosition(): CameraPosition | null {
+    const liveSources = sources.filter(({ playableId }) => !isCued(playableId));
+    return (liveSources.at(-1) ?? sources.at(-1))?.position ?? null;
+  }
 
   function publishStatuses() {
-    const activePosition = sources.at(-1)?.position;
     for (const { host, position } of sources) {
       const isDisplaced =
         position !== activePosition &&
@@ -47,22 +57,26 @@ export function createCameraSources(
 
   function setSources(nextSources: OpenSource[]) {
     sources = nextSources;
+    activePosition = selectPosition();
+    onRequest(activePosition);
     publishStatuses();
-    onRequest(sources.at(-1)?.position ?? null);
   }
 
   const factory: CameraSources['factory'] = (playable, host) => {
     const listOtherSources = () =>
       sources.filter(source => source.host !== host);
 
-    function openPosition({ config: { position } }: SourceInputs['camera']) {
+    function openPosition({
+      id,
+      config: { position },
+    }: SourceInputs['camera']) {
       host.setFrameSource(() => {
         'worklet';
         const feed = sharedFeed.value ?? createCameraFeed(takeCapture);
         sharedFeed.value = feed;
         return feed.openSource(position);
       });
-      setSources([...listOtherSources(), { host, position }]);
+      setSources([...listOtherSources(), { host, playableId: id, position }]);
     }
 
     openPosition(playable);
@@ -74,6 +88,11 @@ export function createCameraSources(
 
   return {
     factory,
+    updateActiveCamera: () => {
+      if (selectPosition() !== activePosition) {
+        setSources(sources);
+      }
+    },
     setCameraStatus: status => {
       cameraStatus = status;
       publishStatuses();
