@@ -1,10 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusCard } from '@/src/components/ui/status-card.component';
 import { useOpenSettingsAction } from '@/src/hooks/useOpenSettingsAction';
 import { useServices } from '@/src/hooks/useServices';
 import { watchLocalNetworkAccess } from '@/src/libs/udp/local-network-access';
-import type { LocalNetworkAccess } from '@/src/types/discovery.type';
+import {
+  setLocalNetworkAccess,
+  useLocalNetworkStore,
+} from '@/src/store/useLocalNetworkStore';
 
 interface LocalNetworkCardProps {
   className?: string;
@@ -15,11 +18,14 @@ export function LocalNetworkCard({ className }: LocalNetworkCardProps) {
   const { t } = useTranslation('midi');
   const services = useServices();
   const openSettingsAction = useOpenSettingsAction();
-  const [access, setAccess] = useState<LocalNetworkAccess>('unknown');
+  const isDenied = useLocalNetworkStore(state => state.isDenied);
 
-  useEffect(() => watchLocalNetworkAccess(services, setAccess), [services]);
+  useEffect(
+    () => watchLocalNetworkAccess(services, setLocalNetworkAccess),
+    [services],
+  );
 
-  if (access !== 'denied') {
+  if (!isDenied) {
     return null;
   }
   return (
