@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { findItemAssetId } from '@/src/libs/launcher/launcher-cue';
 import { findItem, listItems } from '@/src/libs/launcher/launcher-records';
 import { useAssetStore } from '@/src/store/useAssetStore';
@@ -8,8 +9,7 @@ import type { LauncherItem } from '@/src/types/launcher.type';
 import type { Slideshow } from '@/src/types/slideshow.type';
 
 export function useLauncherItems(): LauncherItem[] {
-  const records = useLauncherStore(state => state.records);
-  return useMemo(() => listItems(records), [records]);
+  return useLauncherStore(useShallow(state => listItems(state.records)));
 }
 
 export function useItemMedia(item: LauncherItem) {
