@@ -1,4 +1,5 @@
 import type { EffectDefinition } from '@/src/types/effect-definition.type';
+import { buildGainMatrix } from './color-matrix';
 import { defineFactor, defineSigned } from './parameter-specs';
 
 export const brightnessContrastEffect: EffectDefinition = {
@@ -14,16 +15,10 @@ export const brightnessContrastEffect: EffectDefinition = {
     contrast: defineFactor(1.5, 0.25, 4),
   },
   stage: {
-    kind: 'shader',
-    computeUniforms: ({ brightness, contrast }) => {
+    kind: 'colorMatrix',
+    buildMatrix: ({ brightness, contrast }) => {
       'worklet';
-      return { gain: contrast, offset: 0.5 - 0.5 * contrast + brightness };
+      return buildGainMatrix(contrast, 0.5 - 0.5 * contrast + brightness);
     },
-    sksl: `
-      half4 main(float2 uv) {
-        half4 color = source.eval(uv);
-        return half4(clamp(color.rgb * gain + offset * color.a, 0.0, color.a), color.a);
-      }
-    `,
   },
 };

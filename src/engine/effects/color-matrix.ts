@@ -18,3 +18,9 @@ export function buildLumaMatrix(gains: number[], offsets: number[]): number[] {
     offsets[rowIndex],
   ]);
 }
+
+/** Maps each component to `component * gain + offset`. */
+export function buildGainMatrix(gain: number, offset: number): number[] {
+  'worklet';
+  return [gain, 0, 0, offset, 0, gain, 0, offset, 0, 0, gain, offset];
+}

@@ -1,4 +1,5 @@
 import type { EffectDefinition } from '@/src/types/effect-definition.type';
+import { buildGainMatrix, mixWithIdentity } from './color-matrix';
 import { definePercent } from './parameter-specs';
 
 export const invertEffect: EffectDefinition = {
@@ -11,12 +12,10 @@ export const invertEffect: EffectDefinition = {
   neutralValues: { amount: 0 },
   parameters: { amount: definePercent(1) },
   stage: {
-    kind: 'shader',
-    sksl: `
-      half4 main(float2 uv) {
-        half4 color = source.eval(uv);
-        return half4(mix(color.rgb, color.a - color.rgb, amount), color.a);
-      }
-    `,
+    kind: 'colorMatrix',
+    buildMatrix: ({ amount }) => {
+      'worklet';
+      return mixWithIdentity(buildGainMatrix(-1, 1), amount);
+    },
   },
 };

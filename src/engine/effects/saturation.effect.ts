@@ -1,4 +1,5 @@
 import type { EffectDefinition } from '@/src/types/effect-definition.type';
+import { buildLumaMatrix, mixWithIdentity } from './color-matrix';
 
 export const saturationEffect: EffectDefinition = {
   type: 'saturation',
@@ -12,13 +13,13 @@ export const saturationEffect: EffectDefinition = {
     saturation: { min: 0, max: 3, defaultValue: 1.8, unit: 'factor' },
   },
   stage: {
-    kind: 'shader',
-    sksl: `
-      half4 main(float2 uv) {
-        half4 color = source.eval(uv);
-        half3 rgb = mix(half3(getLuma(color.rgb)), color.rgb, saturation);
-        return half4(clamp(rgb, 0.0, color.a), color.a);
-      }
-    `,
+    kind: 'colorMatrix',
+    buildMatrix: ({ saturation }) => {
+      'worklet';
+      return mixWithIdentity(
+        buildLumaMatrix([1, 1, 1], [0, 0, 0]),
+        1 - saturation,
+      );
+    },
   },
 };
